@@ -1,0 +1,17 @@
+export * from './input/checkDigits';
+export type { DecimalMark } from './input/decimal';
+export * from './input/duration';
+export * from './input/identifiers';
+export * from './input/numbers';
+export type { InputErrorCode, ParseResult } from './input/parseResult';
+export * from './input/text';
+export * from './pricing/discount';
+export * from './pricing/jobTotals';
+export * from './pricing/lineAmounts';
+export * from './records/currencies';
+export { idSchema } from './records/fields';
+export * from './records/limits';
+export * from './records/schemas';
+export type * from './records/types';
+export * from './sync';
+export * from './voice';

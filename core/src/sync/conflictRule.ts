@@ -1,0 +1,13 @@
+interface Versioned {
+  updatedAt: number;
+}
+
+/** The `updatedAt` of an edit: above the version it was made on, whatever the device's clock says. */
+export function getNextUpdatedAt(now: number, previous: Versioned | undefined): number {
+  return Math.max(now, (previous?.updatedAt ?? 0) + 1);
+}
+
+/** The newest `updatedAt` wins. On a tie the server's copy does, so that all devices converge. */
+export function isDeviceCopyNewer(deviceCopy: Versioned, serverCopy: Versioned): boolean {
+  return deviceCopy.updatedAt > serverCopy.updatedAt;
+}

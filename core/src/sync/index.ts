@@ -1,0 +1,2 @@
+export * from './conflictRule';
+export * from './protocol';
