@@ -31,3 +31,7 @@ export interface PullResponse {
   hasMore: boolean;
   databaseGeneration: string;
 }
+
+export interface UploadResponse {
+  remoteKey: string;
+}
