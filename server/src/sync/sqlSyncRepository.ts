@@ -1,0 +1,89 @@
+import type { RecordChange } from '@mastrino/core';
+import { getOnlyRow, type Database } from '../database/database';
+import { runWithUserLock } from '../database/userLock';
+import { getNextCursor, type ChangePage, type SyncRepository } from './syncRepository';
+
+const UPSERT_RECORDS = `
+  WITH stored AS (
+    INSERT INTO records (user_id, entity, id, sync_cursor, updated_at, deleted_at, job_id, body)
+    SELECT $1, entity, id, $2::bigint + index, updated_at, deleted_at, job_id, body
+    FROM json_to_recordset($3) AS change (
+      index integer, entity text, id text, updated_at bigint, deleted_at bigint, job_id text,
+      body json
+    )
+    ON CONFLICT (user_id, entity, id) DO UPDATE
+    SET sync_cursor = excluded.sync_cursor, updated_at = excluded.updated_at,
+        deleted_at = excluded.deleted_at, job_id = excluded.job_id, body = excluded.body
+    WHERE excluded.updated_at > records.updated_at
+    RETURNING sync_cursor, remote_key
+  )
+  SELECT max(sync_cursor) AS cursor, count(*) FILTER (WHERE remote_key IS NULL) AS "verbatimCount"
+  FROM stored`;
+
+// One statement, so that the page and the latest cursor come from the same snapshot.
+const SELECT_PAGE = `
+  WITH candidates AS (
+    SELECT entity, body, remote_key, sync_cursor,
+           sum(body_bytes) OVER (ORDER BY sync_cursor ROWS UNBOUNDED PRECEDING) AS running_bytes
+    FROM records
+    WHERE user_id = $1 AND sync_cursor > $2
+    ORDER BY sync_cursor
+    LIMIT $3
+  )
+  SELECT coalesce(json_agg(change ORDER BY sync_cursor), '[]') AS changes,
+         max(sync_cursor) AS "pageCursor",
+         (SELECT coalesce(max(sync_cursor), 0) FROM records WHERE user_id = $1) AS "latestCursor",
+         (SELECT generation FROM database_generation) AS "databaseGeneration"
+  FROM candidates, LATERAL (
+    SELECT entity,
+           CASE WHEN remote_key IS NULL THEN body
+                ELSE (body::jsonb || jsonb_build_object('remoteKey', remote_key))::json
+           END AS record
+  ) AS change
+  WHERE running_bytes <= $4`;
+
+function serializeRows(changes: RecordChange[], now: number): string {
+  return JSON.stringify(
+    changes.map(({ entity, record }, index) => ({
+      index,
+      entity,
+      id: record.id,
+      updated_at: record.updatedAt,
+      deleted_at: record.deleted ? now : undefined,
+      job_id: 'jobId' in record ? record.jobId : undefined,
+      body: record,
+    })),
+  );
+}
+
+export function createSqlSyncRepository(database: Database): SyncRepository {
+  return {
+    saveChanges: (userId, changes, now) =>
+      runWithUserLock(database, userId, async (transaction, previousCursor) => {
+        const { cursor, verbatimCount } = getOnlyRow(
+          await transaction.query<{ cursor: number | null; verbatimCount: number }>(
+            UPSERT_RECORDS,
+            [userId, getNextCursor(previousCursor, now), serializeRows(changes, now)],
+          ),
+        );
+        return {
+          previousCursor,
+          cursor: cursor ?? previousCursor,
+          isStoredVerbatim: verbatimCount === changes.length,
+        };
+      }),
+
+    async readChanges(userId, since, { maxRecords, maxBytes }) {
+      return getOnlyRow(
+        await database.query<ChangePage>(SELECT_PAGE, [userId, since, maxRecords, maxBytes]),
+      );
+    },
+
+    async renewGeneration() {
+      const result = await database.query<{ generation: string }>(
+        'UPDATE database_generation SET generation = DEFAULT RETURNING generation',
+      );
+      return getOnlyRow(result).generation;
+    },
+  };
+}

@@ -1,0 +1,2 @@
+export { startServerProcess, type ServerProcess } from './serverProcess';
+export { createEmptyDatabase, createTestDatabase, type TestDatabase } from './testDatabase';
