@@ -1,1 +1,2 @@
-export {};
+export { parseVoiceEntry } from './parseVoiceEntry';
+export type * from './types';

@@ -1,0 +1,152 @@
+import { buildExpectedFields, parseFields, withNotes } from './testing/sentenceCases';
+
+describe.each([
+  [
+    'times and dates',
+    [
+      'richiamare alle ore 15',
+      'call back in 2 hours',
+      'call back in about an hour',
+      "torno tra mezz'ora",
+      'dalle 8 alle 12',
+      'alle 15 e 30 minuti',
+      'appuntamento alle 15h30',
+      'arrivato 2 ore fa',
+      'il 15 marzo',
+      'visit on 12/03/2027 at 10:30',
+      'back at 3 pm',
+      'payment due Friday',
+    ],
+  ],
+  [
+    'phone and house numbers',
+    [
+      'telefono 333 123 4567 Mario',
+      '07700 900123 Dave',
+      'via Roma 15 citofono Rossi',
+      '14 High Street',
+      'interno 4 scala B',
+    ],
+  ],
+  [
+    'durations that are not work',
+    [
+      '24 ore di garanzia',
+      'lasciare asciugare per 4 ore',
+      '20 minutes late',
+      '2 hours away',
+      'senza corrente da 3 ore',
+      'sconto 2 ore',
+    ],
+  ],
+  [
+    'hours that need arithmetic',
+    [
+      '2 operai',
+      '2 operai 3 ore',
+      '3 ore in due',
+      'two of us, 4 hours each',
+      '8 ore al giorno per 3 giorni',
+      '2 x 3 hours',
+      '3 hours at time and a half',
+      '8 hours minus 30 minutes lunch',
+    ],
+  ],
+  [
+    'ranges and bounds',
+    [
+      '2 o 3 ore',
+      '2-3 hours',
+      'due tre ore',
+      'between 2 and 3 hours',
+      '2 ore o 3 ore',
+      'tariffa 35 o 40',
+      '3 prese a 4 o 5 euro',
+      'tariffa 35 o 40 euro vediamo',
+      'almeno 2 ore',
+      "un paio d'ore",
+      'a couple of hours',
+    ],
+  ],
+  [
+    'negations and conditions',
+    [
+      'niente sconto',
+      'no discount',
+      'non fare lo sconto del 10%',
+      "didn't use the 2 valves",
+      'sconto 5% se paga subito',
+      'if he pays cash 10% off',
+    ],
+  ],
+  [
+    'plans',
+    [
+      'ordinare 3 prese e 2 placche',
+      'servono altre 2 ore',
+      'need to replace 3 valves',
+      'torno domani per 2 ore',
+      '10 metri di cavo da comprare',
+    ],
+  ],
+  [
+    'things that are not charged',
+    ["un'ora gratis", '2 washers no charge', 'tested 8 circuits', '3 faretti forniti dal cliente'],
+  ],
+  [
+    'contradictions',
+    [
+      'tariffa 35 tariffa 40',
+      'sconto 10% sconto 5 euro',
+      '2 ore anzi 3',
+      '2 ore e 1 ora, in totale 4 ore',
+      '3 sockets at 4 sorry 5 each',
+      '3 prese a 4 euro anzi 5 euro',
+      '2 ore a 35 anzi 3 ore',
+      '10% off, scratch that',
+    ],
+  ],
+  [
+    'unclear prices',
+    [
+      '3 prese 12 euro',
+      '3 prese 10 euro in tutto',
+      '3 ore 100 euro in tutto',
+      '2 rotoli di cavo a 1,20 al metro',
+      '100 viti a 5 euro la scatola',
+      '3 sockets at two fifty',
+      '3 prese a 2 euro e 5',
+      'boiler 80 litri a 200 euro',
+      'trasferta a Milano 20 euro',
+      'un acconto di 100 euro',
+      '3 tins of Farrow and Ball at 52 each',
+      '3 scatole 503 incasso a 0,80',
+      '1 videocitofono 2 fili a 189 euro',
+      '2 ore in cucina a 35 euro',
+      '10 m cavo a 2,50 ricarico 5 euro',
+      '3 prese a 4 euro scontate del 10%',
+      'day rate 200',
+      'tariffa 200 al giorno',
+      'sconto 10% sui materiali',
+      'ricarico 20',
+    ],
+  ],
+  [
+    'numbers without an exact value',
+    [
+      '100 viti a 0,035',
+      '20 litri di gasolio a 1,850 euro',
+      '1,33 ore',
+      '2,30 ore',
+      '0,0005 kg di colla',
+      'tariffa 99999999999999999999',
+      'sconto 10,125%',
+      '-3 ore',
+      '.5 hours',
+    ],
+  ],
+])('%s go to the notes', (_title, sentences) => {
+  test.each(sentences)('%s', (text) => {
+    expect(parseFields(text)).toEqual(buildExpectedFields([withNotes(text)]));
+  });
+});

@@ -1,0 +1,56 @@
+import { Cursor } from './cursor';
+import type { Phrase } from './phrase';
+import {
+  rejectConflictingValues,
+  rejectRestatedHours,
+  rejectUnusedMarkups,
+} from './review/conflicts';
+import { selectBillablePhrases } from './review/context';
+import { rejectCorrectedPhrases } from './review/corrections';
+import { rejectIncompletePhrases } from './review/strayNumbers';
+import { scanPhrases } from './rules/scanPhrases';
+import { buildSegments } from './segments';
+import type { VoiceEntry, VoiceMaterialLine } from './types';
+
+/** Each step takes away phrases that, in their context, could give a wrong amount. */
+const REVIEW_STEPS = [
+  rejectCorrectedPhrases,
+  rejectIncompletePhrases,
+  selectBillablePhrases,
+  rejectRestatedHours,
+  rejectConflictingValues,
+  rejectUnusedMarkups,
+];
+
+function collectMaterialLines(phrases: Phrase[]): VoiceMaterialLine[] {
+  const generalMarkup = phrases.find((phrase) => phrase.kind === 'markup');
+  return phrases
+    .filter((phrase) => phrase.kind === 'material')
+    .map(({ value }) => (generalMarkup ? { markupPct: generalMarkup.value, ...value } : value));
+}
+
+/**
+ * Reads hours, rates, materials and a discount from dictated Italian or English. It never guesses a
+ * number: whatever has no single, exact reading is returned in `unrecognizedText`.
+ */
+export function parseVoiceEntry(text: string): VoiceEntry {
+  const cursor = new Cursor(text.trim());
+  const phrases = REVIEW_STEPS.reduce(
+    (remaining, step) => step(cursor, remaining),
+    scanPhrases(cursor),
+  );
+  const segments = buildSegments(cursor, phrases);
+  const rate = phrases.find((phrase) => phrase.kind === 'rate');
+  const discount = phrases.find((phrase) => phrase.kind === 'discount');
+  return {
+    labourEntries: phrases.filter((phrase) => phrase.kind === 'labour').map(({ value }) => value),
+    ...(rate && { rateCents: rate.value }),
+    ...(discount && { discount: discount.value }),
+    materialLines: collectMaterialLines(phrases),
+    unrecognizedText: segments
+      .filter((segment) => segment.kind === 'note')
+      .map((segment) => segment.text)
+      .join('\n'),
+    segments,
+  };
+}

@@ -1,0 +1,22 @@
+import type { Cursor } from '../cursor';
+import { matchTerm } from '../tokenizer';
+
+/** Reads a unit of measure as its symbol. */
+export function readUnitSymbol(cursor: Cursor): string | undefined {
+  const symbol = matchTerm(cursor.tokens, cursor.index, 'unit')?.unitSymbol;
+  if (symbol) cursor.accept('unit');
+  return symbol;
+}
+
+/** "rotoli", or the "tubi" of "tubi di silicone". */
+export function readPackage(cursor: Cursor): string | undefined {
+  const word = cursor.token?.key;
+  if (cursor.isAt('compoundName')) return undefined;
+  const isPackage =
+    cursor.accept('package') || (cursor.accept('packageOrItem') && cursor.isAt('of'));
+  return isPackage ? word : undefined;
+}
+
+export function isPieceUnit(unit: string): boolean {
+  return unit === 'pz' || unit === 'pcs';
+}
