@@ -1,4 +1,12 @@
-import type { Database, Queryable } from './database';
+import { getOnlyRow, type Database, type Queryable } from './database';
+
+/**
+ * The latest cursor of user $1, or 0. Not `max(sync_cursor)`, which reads all the rows of a user
+ * who is missing from the planner's statistics.
+ */
+export const LATEST_CURSOR_SQL = `coalesce(
+  (SELECT sync_cursor FROM records WHERE user_id = $1 ORDER BY sync_cursor DESC LIMIT 1), 0
+)`;
 
 /**
  * Runs `operation` in a transaction that holds the user's row lock; resolves to undefined if the
@@ -17,10 +25,9 @@ export function runWithUserLock<T>(
     );
     if (rowCount === 0) return undefined;
     // A statement of its own, so that its snapshot includes the previous lock holder's writes.
-    const { rows } = await transaction.query<{ cursor: number | null }>(
-      'SELECT max(sync_cursor) AS cursor FROM records WHERE user_id = $1',
-      [userId],
+    const { cursor } = getOnlyRow<{ cursor: number }>(
+      await transaction.query(`SELECT ${LATEST_CURSOR_SQL} AS cursor`, [userId]),
     );
-    return operation(transaction, rows[0]?.cursor ?? 0);
+    return operation(transaction, cursor);
   });
 }

@@ -4,13 +4,19 @@ import { ApiError, createSessionExpiredError } from '../http/apiError';
 import { computeSha256 } from '../sha256';
 import type { FileKey, StoredFile } from './mediaStorage';
 
-const REMOTE_KEY_PATTERN = /^[0-9a-f]{64}$/;
+const REMOTE_KEY_LENGTH = 20;
 
 interface Upload {
   attachmentId: string;
   /** Undefined for a chunked body. */
   contentLength?: number;
   content: AsyncIterable<Uint8Array>;
+}
+
+/** Not random, so that repeated and concurrent uploads write the same file. */
+function deriveFileKey(userId: string, attachmentId: string): FileKey {
+  const hash = computeSha256(`${userId}/${attachmentId}`);
+  return { userId, remoteKey: hash.slice(0, REMOTE_KEY_LENGTH) };
 }
 
 function assertWithinSizeLimit(byteCount: number): void {
@@ -49,8 +55,7 @@ export function createMediaService({
         (await media.findAttachmentSize(userId, attachmentId));
       if (!sizeBytes) throw new ApiError('notFound', 'No attachment record has this attachmentId');
 
-      // Derived, not random, so that repeated and concurrent uploads write the same file.
-      const key = { userId, remoteKey: computeSha256(`${userId}/${attachmentId}`) };
+      const key = deriveFileKey(userId, attachmentId);
       await mediaStorage.writeFile(key, verifySize(content, sizeBytes));
       if (!(await media.saveRemoteKey(key, attachmentId, getNow()))) {
         // The account was deleted during the upload.
@@ -62,7 +67,7 @@ export function createMediaService({
 
     async openDownload(key: FileKey): Promise<StoredFile> {
       const file =
-        REMOTE_KEY_PATTERN.test(key.remoteKey) &&
+        idSchema.safeParse(key.remoteKey).success &&
         (await media.hasRemoteKey(key)) &&
         (await mediaStorage.openFile(key));
       if (!file) throw new ApiError('notFound', 'No file has this remoteKey');

@@ -1,6 +1,6 @@
 import type { RecordChange } from '@mastrino/core';
 import { getOnlyRow, type Database } from '../database/database';
-import { runWithUserLock } from '../database/userLock';
+import { LATEST_CURSOR_SQL, runWithUserLock } from '../database/userLock';
 import { getNextCursor, type ChangePage, type SyncRepository } from './syncRepository';
 
 const UPSERT_RECORDS = `
@@ -20,7 +20,11 @@ const UPSERT_RECORDS = `
   SELECT max(sync_cursor) AS cursor, count(*) FILTER (WHERE remote_key IS NULL) AS "verbatimCount"
   FROM stored`;
 
-// One statement, so that the page and the latest cursor come from the same snapshot.
+/**
+ * One statement, so that the page and the latest cursor come from the same snapshot. The limit is
+ * a subquery to keep the planner on the cursor index: given a constant, it sorts all the rows of a
+ * user who is missing from its statistics, for every page.
+ */
 const SELECT_PAGE = `
   WITH candidates AS (
     SELECT entity, body, remote_key, sync_cursor,
@@ -28,11 +32,11 @@ const SELECT_PAGE = `
     FROM records
     WHERE user_id = $1 AND sync_cursor > $2
     ORDER BY sync_cursor
-    LIMIT $3
+    LIMIT (SELECT $3::integer)
   )
   SELECT coalesce(json_agg(change ORDER BY sync_cursor), '[]') AS changes,
          max(sync_cursor) AS "pageCursor",
-         (SELECT coalesce(max(sync_cursor), 0) FROM records WHERE user_id = $1) AS "latestCursor",
+         ${LATEST_CURSOR_SQL} AS "latestCursor",
          (SELECT generation FROM database_generation) AS "databaseGeneration"
   FROM candidates, LATERAL (
     SELECT entity,

@@ -8,6 +8,8 @@ import {
 import { z } from 'zod';
 import { describeIssues } from '../http/validation';
 
+const compiledOpSchema = z.compile(syncOpSchema);
+
 /** Echoes whatever identifies an invalid op, an unknown entity included. */
 const opIdentitySchema = z
   .object({ entity: z.string().catch(''), id: z.string().catch('') })
@@ -24,7 +26,7 @@ export function validateOps(ops: unknown[]): ValidatedOps {
   const rejectedOps: RejectedOp[] = [];
 
   for (const op of ops) {
-    const { data: change, error } = syncOpSchema.safeParse(op);
+    const { data: change, error } = compiledOpSchema.safeParse(op);
     if (error) {
       const { entity, id } = opIdentitySchema.parse(op);
       rejectedOps.push({ entity: entity as Entity, id, message: describeIssues(error) });
