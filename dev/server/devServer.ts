@@ -2,7 +2,7 @@ import { isIPv6 } from 'node:net';
 import {
   createApp,
   createLogger,
-  handleError,
+  handleErrors,
   MIN_PASSWORD_HASH_COST,
   openDiskMediaStorage,
   startHttpServer,
@@ -75,7 +75,7 @@ export async function startDevServer({
   app.use(cors({ origin: LOCAL_ORIGIN, exposedHeaders: ['Retry-After'], maxAge: 600 }));
   app.use('/dev', createControlRouter(backend, switches, mailer));
   app.use(...routers, applySwitches(switches), api);
-  app.use(handleError);
+  app.use(handleErrors(logger));
   const server = await startHttpServer(app, port, host);
 
   return {

@@ -4,7 +4,7 @@ import { createAuthRouter } from './auth/authRouter';
 import { requireSession } from './auth/requireSession';
 import type { Dependencies } from './dependencies';
 import { ApiError } from './http/apiError';
-import { handleError } from './http/errorHandler';
+import { handleErrors } from './http/errorHandler';
 import { logRequests } from './http/requestLog';
 import { createMediaRouter } from './media/mediaRouter';
 import { createSyncRouter } from './sync/syncRouter';
@@ -39,6 +39,6 @@ export function createApp(dependencies: Dependencies): Express {
   app.use((request) => {
     throw new ApiError('notFound', `No route for ${request.method} ${request.path}`);
   });
-  app.use(handleError);
+  app.use(handleErrors(dependencies.logger));
   return app;
 }

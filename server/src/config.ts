@@ -45,8 +45,6 @@ export const serverConfigSchema = databaseConfigSchema.extend({
     .default('info'),
 });
 
-export type ServerConfig = z.infer<typeof serverConfigSchema>;
-
 /** Throws a `ConfigError` with a line per invalid variable. An empty variable counts as unset. */
 export function parseConfig<T>(
   schema: z.ZodType<T>,
@@ -57,4 +55,13 @@ export function parseConfig<T>(
   if (result.success) return result.data;
   const lines = result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}`);
   throw new ConfigError(lines.join('\n'));
+}
+
+/** A rejection handler that reports the root cause as a fault of `variableName`. */
+export function rethrowAsConfigError(variableName: string) {
+  return function rethrow(error: NodeJS.ErrnoException): never {
+    if (error.cause instanceof Error) rethrow(error.cause);
+    // A connection that failed on every address of a host has a code and no message.
+    throw new ConfigError(`${variableName} is unusable: ${error.message || error.code}`);
+  };
 }

@@ -7,7 +7,7 @@ export { migrateDatabase } from './database/migrate';
 export { createSqlRepositories } from './database/sqlRepositories';
 export type { Dependencies, Repositories } from './dependencies';
 export { ApiError } from './http/apiError';
-export { handleError } from './http/errorHandler';
+export { handleErrors } from './http/errorHandler';
 export { startHttpServer } from './http/httpServer';
 export { parseRequest } from './http/validation';
 export { createLogger } from './logger';

@@ -1,7 +1,7 @@
 import { createApp } from './app';
 import { createSmtpMailer } from './auth/mailer';
 import { PASSWORD_HASH_COST } from './auth/passwordHash';
-import { parseConfig, serverConfigSchema } from './config';
+import { parseConfig, rethrowAsConfigError, serverConfigSchema } from './config';
 import { openDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate';
 import { createSqlRepositories } from './database/sqlRepositories';
@@ -22,11 +22,16 @@ function waitForStopSignal(): Promise<NodeJS.Signals> {
 runCommand(async () => {
   const config = parseConfig(serverConfigSchema, process.env);
   const logger = createLogger(config.LOG_LEVEL);
-  const mediaStorage = await openDiskMediaStorage(config.MEDIA_DIRECTORY);
-  await migrateDatabase(config.DATABASE_URL);
+  const mediaStorage = await openDiskMediaStorage(config.MEDIA_DIRECTORY).catch(
+    rethrowAsConfigError('MEDIA_DIRECTORY'),
+  );
   const database = openDatabase(config.DATABASE_URL, logger);
+  const repositories = createSqlRepositories(database);
+  await repositories.checkHealth().catch(rethrowAsConfigError('DATABASE_URL'));
+  await migrateDatabase(config.DATABASE_URL);
+
   const dependencies: Dependencies = {
-    repositories: createSqlRepositories(database),
+    repositories,
     mediaStorage,
     mailer: config.SMTP_URL ? createSmtpMailer(config.SMTP_URL, config.MAIL_FROM) : undefined,
     logger,

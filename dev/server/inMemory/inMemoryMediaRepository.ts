@@ -41,7 +41,7 @@ export function createInMemoryMediaRepository(database: InMemoryDatabase): Media
       return Promise.resolve(rows.some((row) => row.remoteKey === remoteKey));
     },
 
-    listUserIdsWithExpiredFiles(cutoff) {
+    listPurgeCandidateUserIds(cutoff) {
       const accounts = [...database.accounts.values()].filter((account) =>
         listRows(account).some((row) => hasExpiredFile(account, row, cutoff)),
       );

@@ -42,7 +42,9 @@ export function createRateLimit(createRateLimiter: RateLimiterFactory, policy: R
     async assertBelowLimit(attempt: Attempt): Promise<void> {
       for (const { limiter, getKey } of scopes) {
         const counter = await limiter.get(getKey(attempt));
-        if (counter?.remainingPoints === 0) throw createLimitError(counter);
+        if (counter?.remainingPoints === 0 && counter.msBeforeNext > 0) {
+          throw createLimitError(counter);
+        }
       }
     },
 

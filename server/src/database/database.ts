@@ -13,8 +13,8 @@ import { ApiError } from '../http/apiError';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const QUERY_TIMEOUT_MS = 30_000;
-/** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
-const UNAVAILABLE_SQLSTATE = /^(08|53|57)/;
+/** SQLSTATE classes: connection, authorization, unknown database, resources, shutdown. */
+const UNAVAILABLE_SQLSTATE = /^(08|28|3D|53|57)/;
 
 export interface Queryable {
   query<Row extends QueryResultRow>(

@@ -1,5 +1,6 @@
 import { API_ERROR_STATUSES, type ApiErrorResponse } from '@mastrino/core';
 import type { ErrorRequestHandler } from 'express';
+import type { Logger } from 'pino';
 import { z } from 'zod';
 import { ApiError } from './apiError';
 
@@ -9,6 +10,10 @@ const expressErrorSchema = z.object({
   message: z.string(),
   type: z.string().optional(),
   limit: z.number().optional(),
+});
+
+const clientDisconnectSchema = z.object({
+  code: z.enum(['ECONNRESET', 'ERR_STREAM_PREMATURE_CLOSE']),
 });
 
 function convertToApiError(error: unknown): ApiError {
@@ -25,20 +30,29 @@ function convertToApiError(error: unknown): ApiError {
   }
 }
 
-export const handleError: ErrorRequestHandler = (error, request, response, _next) => {
-  const apiError = convertToApiError(error);
-  const { code, message, retryAfterSeconds } = apiError;
-  const status = API_ERROR_STATUSES[code];
-  // The request log reports `response.err`.
-  if (status >= 500) response.err = apiError;
-  if (response.headersSent) {
-    response.destroy();
-    return;
-  }
+function isClientDisconnect(error: unknown): boolean {
+  return clientDisconnectSchema.safeParse(error).success;
+}
 
-  // Some clients read the response only after sending the whole body, so discard what is left.
-  request.resume();
-  if (status === 401) response.set('WWW-Authenticate', 'Bearer');
-  if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
-  response.status(status).json({ code, message } satisfies ApiErrorResponse);
-};
+export function handleErrors(logger: Logger): ErrorRequestHandler {
+  return (error: unknown, request, response, _next) => {
+    const apiError = convertToApiError(error);
+    const { code, message, retryAfterSeconds } = apiError;
+    const status = API_ERROR_STATUSES[code];
+
+    if (response.headersSent || response.destroyed) {
+      if (status >= 500 && !isClientDisconnect(error))
+        logger.error({ err: error }, 'request failed');
+      response.destroy();
+      return;
+    }
+
+    // Some clients read the response only after sending the whole body, so discard what is left.
+    request.resume();
+    // The request log reports `response.err`.
+    if (status >= 500) response.err = apiError;
+    if (status === 401) response.set('WWW-Authenticate', 'Bearer');
+    if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
+    response.status(status).json({ code, message } satisfies ApiErrorResponse);
+  };
+}

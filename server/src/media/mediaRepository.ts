@@ -18,7 +18,8 @@ export interface MediaRepository {
   saveRemoteKey(key: FileKey, attachmentId: string, now: number): Promise<boolean>;
   hasRemoteKey(key: FileKey): Promise<boolean>;
 
-  listUserIdsWithExpiredFiles(cutoff: number): Promise<string[]>;
+  /** Includes every user with an expired file, and possibly others. */
+  listPurgeCandidateUserIds(cutoff: number): Promise<string[]>;
   /**
    * Deletes each expired file, clears its `remoteKey` and advances that record's cursor. If
    * `deleteFile` rejects, the file's `remoteKey` stays, for the next purge to find.

@@ -20,7 +20,7 @@ export async function purgeFiles(dependencies: Dependencies): Promise<void> {
     }
   }
 
-  await purgeEachUser(await media.listUserIdsWithExpiredFiles(cutoff), (userId) =>
+  await purgeEachUser(await media.listPurgeCandidateUserIds(cutoff), (userId) =>
     media.purgeExpiredFiles(userId, {
       cutoff,
       now,

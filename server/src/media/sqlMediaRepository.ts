@@ -2,36 +2,32 @@ import type { Database } from '../database/database';
 import { runWithUserLock } from '../database/userLock';
 import { getNextCursor } from '../sync/syncRepository';
 import type { MediaRepository } from './mediaRepository';
-import type { FileKey } from './mediaStorage';
 
-/** $1 is the cutoff. */
+const SELECT_PURGE_CANDIDATES = `
+  SELECT user_id FROM records WHERE remote_key IS NOT NULL AND deleted_at <= $1
+  UNION
+  SELECT user_id FROM (
+    SELECT user_id, job_id FROM records WHERE remote_key IS NOT NULL
+    INTERSECT
+    SELECT user_id, id FROM records WHERE entity = 'job' AND deleted_at <= $1
+  ) AS deleted_jobs_with_files`;
+
+// One pass over the user's rows. Self-joins become quadratic when statistics lack the user.
 const SELECT_EXPIRED_FILES = `
-  SELECT user_id, entity, id, remote_key
-  FROM records AS attachment
-  WHERE remote_key IS NOT NULL AND (
-    deleted_at <= $1 OR EXISTS (
-      SELECT FROM records AS job
-      WHERE (job.user_id, job.entity, job.id) = (attachment.user_id, 'job', attachment.job_id)
-        AND job.deleted_at <= $1
-        AND NOT EXISTS (
-          SELECT FROM records AS child
-          WHERE (child.user_id, child.job_id) = (job.user_id, job.id)
-            AND child.updated_at > job.updated_at
-            AND (child.deleted_at IS NULL OR child.deleted_at > $1)
-        )
-    )
-  )`;
-
-const CLEAR_EXPIRED_KEYS = `
-  WITH expired AS (
-    SELECT *, row_number() OVER () - 1 AS index
-    FROM (${SELECT_EXPIRED_FILES}) AS files
-    WHERE user_id = $2
+  WITH job_records AS (
+    SELECT id, remote_key, deleted_at,
+           max(updated_at) FILTER (WHERE entity = 'job' AND deleted_at <= $2)
+             OVER job AS expired_tombstone_version,
+           max(updated_at) FILTER (WHERE deleted_at IS NULL OR deleted_at > $2)
+             OVER job AS newest_unexpired_version
+    FROM records
+    WHERE user_id = $1 AND (entity = 'job' OR job_id IS NOT NULL)
+    WINDOW job AS (PARTITION BY coalesce(job_id, id))
   )
-  UPDATE records SET remote_key = NULL, sync_cursor = $3 + expired.index
-  FROM expired
-  WHERE (records.user_id, records.entity, records.id) = ($2, expired.entity, expired.id)
-  RETURNING expired.user_id AS "userId", expired.remote_key AS "remoteKey"`;
+  SELECT id, remote_key AS "remoteKey"
+  FROM job_records
+  WHERE remote_key IS NOT NULL
+    AND (deleted_at <= $2 OR expired_tombstone_version >= newest_unexpired_version)`;
 
 export function createSqlMediaRepository(database: Database): MediaRepository {
   async function selectUserIds(query: string, values?: unknown[]): Promise<string[]> {
@@ -68,17 +64,21 @@ export function createSqlMediaRepository(database: Database): MediaRepository {
       return rowCount === 1;
     },
 
-    listUserIdsWithExpiredFiles: (cutoff) =>
-      selectUserIds(`SELECT DISTINCT user_id FROM (${SELECT_EXPIRED_FILES}) AS files`, [cutoff]),
+    listPurgeCandidateUserIds: (cutoff) => selectUserIds(SELECT_PURGE_CANDIDATES, [cutoff]),
 
     purgeExpiredFiles: (userId, { cutoff, now, deleteFile }) =>
       runWithUserLock(database, userId, async (transaction, latestCursor) => {
-        const { rows } = await transaction.query<FileKey>(CLEAR_EXPIRED_KEYS, [
-          cutoff,
-          userId,
-          getNextCursor(latestCursor, now),
-        ]);
-        for (const key of rows) await deleteFile(key);
+        const { rows } = await transaction.query<{ id: string; remoteKey: string }>(
+          SELECT_EXPIRED_FILES,
+          [userId, cutoff],
+        );
+        for (const { remoteKey } of rows) await deleteFile({ userId, remoteKey });
+        await transaction.query(
+          `UPDATE records
+           SET remote_key = NULL, sync_cursor = $3::bigint + array_position($2, id) - 1
+           WHERE user_id = $1 AND entity = 'attachment' AND id = ANY ($2)`,
+          [userId, rows.map(({ id }) => id), getNextCursor(latestCursor, now)],
+        );
       }),
 
     listDeletedUserIds: () => selectUserIds('SELECT user_id FROM deleted_users'),

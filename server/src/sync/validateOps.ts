@@ -4,6 +4,7 @@ import {
   type Entity,
   type RecordChange,
   type RejectedOp,
+  type SyncOp,
 } from '@mastrino/core';
 import { z } from 'zod';
 import { describeIssues } from '../http/validation';
@@ -21,17 +22,29 @@ interface ValidatedOps {
   rejectedOps: RejectedOp[];
 }
 
+function parseOp(op: unknown): { change: SyncOp } | { message: string } {
+  try {
+    const { data, error } = compiledOpSchema.safeParse(op);
+    return error ? { message: describeIssues(error) } : { change: data };
+  } catch (error) {
+    // A pattern can overflow the stack on a text of several megabytes.
+    if (error instanceof RangeError) return { message: 'record: Too large to validate' };
+    throw error;
+  }
+}
+
 export function validateOps(ops: unknown[]): ValidatedOps {
   const changesByKey = new Map<string, RecordChange>();
   const rejectedOps: RejectedOp[] = [];
 
   for (const op of ops) {
-    const { data: change, error } = compiledOpSchema.safeParse(op);
-    if (error) {
+    const result = parseOp(op);
+    if ('message' in result) {
       const { entity, id } = opIdentitySchema.parse(op);
-      rejectedOps.push({ entity: entity as Entity, id, message: describeIssues(error) });
+      rejectedOps.push({ entity: entity as Entity, id, message: result.message });
       continue;
     }
+    const { change } = result;
     const key = `${change.entity}/${change.id}`;
     const previous = changesByKey.get(key);
     if (!previous || isDeviceCopyNewer(change.record, previous.record)) {

@@ -1,0 +1,71 @@
+import {
+  DAY_MS,
+  expectError,
+  setUpServer,
+  type TestClient,
+  type TestServer,
+} from '@mastrino/server/testing/harness';
+import { BACKENDS } from '../testing/backends';
+
+const PROTECTED_ROUTES = [
+  ['GET', '/auth/session'],
+  ['DELETE', '/auth/session'],
+  ['DELETE', '/auth/account'],
+  ['POST', '/sync/push'],
+  ['GET', '/sync/pull'],
+  ['PUT', '/media/attachment-1'],
+  ['GET', '/media/key-1'],
+];
+
+function readSession(client: TestClient) {
+  return client.sendRequest('GET', '/auth/session');
+}
+
+describe.each(BACKENDS)('%s', (_name, options) => {
+  let server: TestServer;
+  let client: TestClient;
+
+  beforeEach(async () => {
+    server ??= await setUpServer(options);
+    client = await server.createAccount();
+  });
+
+  test('a session reports its user and the start of the trial', async () => {
+    const { userId, trialStartedAt } = client.session;
+    expect((await readSession(client)).body).toEqual({ userId, trialStartedAt });
+  });
+
+  test.each(PROTECTED_ROUTES)('%s %s needs a token', async (method, path) => {
+    client.session.token = '';
+    expectError(await client.sendRequest(method, path), 'sessionExpired');
+  });
+
+  test("signing out revokes only that device's token", async () => {
+    const otherDevice = client.cloneWith({ session: (await client.signIn()).body });
+    await client.sendRequest('DELETE', '/auth/session');
+    expectError(await readSession(client), 'sessionExpired');
+    expect((await readSession(otherDevice)).status).toBe(200);
+  });
+
+  test('a token expires after 90 days without use', async () => {
+    server.clock.now += 90 * DAY_MS;
+    expectError(await readSession(client), 'sessionExpired');
+  });
+
+  test('using a token extends it', async () => {
+    server.clock.now += 89 * DAY_MS;
+    await client.pullPage();
+    server.clock.now += 89 * DAY_MS;
+    await server.runMaintenance();
+    expect((await readSession(client)).status).toBe(200);
+  });
+
+  test('a sign-in that verified a since replaced password gets no session', async () => {
+    const { userId: id, trialStartedAt } = client.session;
+    const staleUser = { id, email: client.email, trialStartedAt, passwordHash: 'previous' };
+    const session = { tokenHash: 'hash', expiresAt: server.clock.now + DAY_MS };
+    expect(await server.dependencies.repositories.auth.createSession(staleUser, session)).toBe(
+      false,
+    );
+  });
+});
