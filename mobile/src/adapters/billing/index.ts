@@ -1,0 +1,5 @@
+export type BillingAdapters = Record<never, never>;
+
+export function createBillingAdapters(): BillingAdapters {
+  return {};
+}

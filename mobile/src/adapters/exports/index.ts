@@ -1,0 +1,5 @@
+export type ExportAdapters = Record<never, never>;
+
+export function createExportAdapters(): ExportAdapters {
+  return {};
+}

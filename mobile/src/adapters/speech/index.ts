@@ -1,0 +1,5 @@
+export type SpeechAdapters = Record<never, never>;
+
+export function createSpeechAdapters(): SpeechAdapters {
+  return {};
+}

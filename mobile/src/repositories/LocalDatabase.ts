@@ -1,0 +1,117 @@
+import { union } from 'es-toolkit/array';
+import { Mutex } from 'es-toolkit/promise';
+import type { KeyValueStorage } from '../adapters/keyValueStorage';
+import { createRecordStore, type JobLines, type Tables } from '../stores/recordStore';
+import { groupByKey } from '../utils/collections';
+import { UserError } from '../utils/UserError';
+import { upgradeStorageFormat } from './migrations';
+import { refreshJobTotals } from './recordRepository';
+import {
+  getStorageKey,
+  listRowAddresses,
+  readRows,
+  writeRows,
+  type RowAddress,
+  type StoredRow,
+} from './rowStorage';
+import { Transaction } from './Transaction';
+
+/** One account's data on this device. `store` mirrors the storage, and changes only after a write. */
+export class LocalDatabase {
+  readonly store = createRecordStore();
+  private readonly mutex = new Mutex();
+
+  private constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly getNow: () => number,
+  ) {}
+
+  static async open(storage: KeyValueStorage, getNow = () => Date.now()): Promise<LocalDatabase> {
+    await upgradeStorageFormat(storage);
+    const database = new LocalDatabase(storage, getNow);
+    const addresses = await listRowAddresses(storage);
+    database.publishRows(
+      await database.loadRows(addresses.filter(({ table }) => table !== 'jobLines')),
+    );
+    return database;
+  }
+
+  getTables(): Tables {
+    return this.store.getState().tables;
+  }
+
+  /** Includes the jobs whose lines a pull has delivered ahead of the job itself. */
+  async listJobIdsWithLines(): Promise<string[]> {
+    const addresses = await listRowAddresses(this.storage);
+    return addresses.filter(({ table }) => table === 'jobLines').map(({ id }) => id);
+  }
+
+  /** Runs `body` with exclusive access and then stores its writes. If `body` throws, nothing is stored. */
+  async runTransaction<Result>(
+    body: (transaction: Transaction) => Result | Promise<Result>,
+  ): Promise<Result> {
+    await this.mutex.acquire();
+    try {
+      const transaction = new Transaction(this.getTables(), this.getNow(), (jobIds) =>
+        this.loadJobLines(jobIds),
+      );
+      const result = await body(transaction);
+      await this.commitTransaction(transaction);
+      return result;
+    } finally {
+      this.mutex.release();
+    }
+  }
+
+  private async commitTransaction(transaction: Transaction): Promise<void> {
+    refreshJobTotals(transaction);
+    const writtenRows: StoredRow[] = [];
+    try {
+      await writeRows(this.storage, transaction.listWrites(), (batch) =>
+        writtenRows.push(...batch),
+      );
+    } catch (cause) {
+      throw new UserError('errors.storageWrite', {}, { cause });
+    } finally {
+      if (writtenRows.length > 0) this.publishRows(writtenRows);
+    }
+    if (transaction.hasEdits)
+      this.store.setState(({ editCount }) => ({ editCount: editCount + 1 }));
+  }
+
+  private async loadRows(addresses: RowAddress[]): Promise<StoredRow[]> {
+    const { rows, unreadableKeys } = await readRows(this.storage, addresses);
+    if (unreadableKeys.length > 0) {
+      this.store.setState((state) => ({
+        unreadableKeys: union(state.unreadableKeys, unreadableKeys),
+      }));
+    }
+    return rows;
+  }
+
+  private async loadJobLines(jobIds: string[]): Promise<Map<string, JobLines>> {
+    const addresses = jobIds.map((id) => ({ table: 'jobLines', id }) as const);
+    const rows = await this.loadRows(addresses);
+    const linesByJobId = new Map(rows.map(({ id, value }) => [id, value as JobLines]));
+    const { unreadableKeys } = this.store.getState();
+    for (const address of addresses) {
+      if (linesByJobId.has(address.id) || unreadableKeys.includes(getStorageKey(address))) continue;
+      linesByJobId.set(address.id, { labourEntries: [], materialLines: [] });
+    }
+    return linesByJobId;
+  }
+
+  private publishRows(rows: StoredRow[]): void {
+    const tables: Record<string, ReadonlyMap<string, unknown>> = { ...this.getTables() };
+    for (const [tableName, tableRows] of groupByKey(rows, (row) => row.table)) {
+      if (tableName === 'jobLines') continue;
+      const table = new Map(tables[tableName]);
+      for (const { id, value } of tableRows) {
+        if (value === undefined) table.delete(id);
+        else table.set(id, value);
+      }
+      tables[tableName] = table;
+    }
+    this.store.setState({ tables: tables as Tables });
+  }
+}

@@ -1,0 +1,90 @@
+import { chunk, partition } from 'es-toolkit/array';
+import type { KeyValueStorage } from '../adapters/keyValueStorage';
+import type { TableName } from '../stores/recordStore';
+import { groupByKey } from '../utils/collections';
+
+/** A batch binds one SQL variable per key, and SQLite on older Android versions allows 999. */
+const MAX_KEYS_PER_BATCH = 990;
+
+/** `jobLines` is the one table that is read on demand instead of at start. */
+export type StoredTableName = TableName | 'jobLines';
+
+export interface RowAddress {
+  table: StoredTableName;
+  id: string;
+}
+
+export interface StoredRow extends RowAddress {
+  /** `undefined` deletes the row. */
+  value: unknown;
+}
+
+export interface RowWrite extends StoredRow {
+  /** Writes with the same `groupId` go in the same atomic batch. */
+  groupId: string;
+}
+
+export function getStorageKey({ table, id }: RowAddress): string {
+  return `${table}/${id}`;
+}
+
+export async function listRowAddresses(storage: KeyValueStorage): Promise<RowAddress[]> {
+  const keys = await storage.getAllKeys();
+  return keys.flatMap((key) => {
+    const [table, id] = key.split('/');
+    return id ? { table: table as StoredTableName, id } : [];
+  });
+}
+
+/** Omits the rows that don't exist, and lists the keys of those that are not valid JSON. */
+export async function readRows(storage: KeyValueStorage, addresses: readonly RowAddress[]) {
+  const rows: StoredRow[] = [];
+  const unreadableKeys: string[] = [];
+  for (const batch of chunk(addresses, MAX_KEYS_PER_BATCH)) {
+    const jsonByKey = await storage.getMany(batch.map(getStorageKey));
+    for (const { table, id } of batch) {
+      const key = getStorageKey({ table, id });
+      const json = jsonByKey[key] ?? null;
+      try {
+        if (json !== null) rows.push({ table, id, value: JSON.parse(json) });
+      } catch {
+        unreadableKeys.push(key);
+      }
+    }
+  }
+  return { rows, unreadableKeys };
+}
+
+/** Packs whole groups into batches, in the order of each group's first write. */
+function packBatches(writes: readonly RowWrite[]): RowWrite[][] {
+  const batches: RowWrite[][] = [];
+  for (const group of groupByKey(writes, (write) => write.groupId).values()) {
+    const lastBatch = batches.at(-1);
+    if (lastBatch && lastBatch.length + group.length <= MAX_KEYS_PER_BATCH)
+      lastBatch.push(...group);
+    else batches.push(...chunk(group, MAX_KEYS_PER_BATCH));
+  }
+  return batches;
+}
+
+/**
+ * Applies `writes`, deletions last, and reports each batch once it is stored. Up to
+ * MAX_KEYS_PER_BATCH values are stored atomically; a larger write can stop between two groups.
+ */
+export async function writeRows(
+  storage: KeyValueStorage,
+  writes: readonly RowWrite[],
+  onBatchWritten: (batch: RowWrite[]) => void,
+): Promise<void> {
+  const [deletions, upserts] = partition(writes, (write) => write.value === undefined);
+  for (const batch of packBatches(upserts)) {
+    await storage.setMany(
+      Object.fromEntries(batch.map((row) => [getStorageKey(row), JSON.stringify(row.value)])),
+    );
+    onBatchWritten(batch);
+  }
+  for (const batch of chunk(deletions, MAX_KEYS_PER_BATCH)) {
+    await storage.removeMany(batch.map(getStorageKey));
+    onBatchWritten(batch);
+  }
+}
