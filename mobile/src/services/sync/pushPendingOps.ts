@@ -1,0 +1,88 @@
+import { MAX_OPS_PER_PUSH, type PushResponse, type SyncOp } from '@mastrino/core';
+import {
+  getOwningJobId,
+  getPendingOpId,
+  getRecord,
+  getRecordReference,
+  isRecordReadable,
+  loadOwningJobLines,
+} from '../../repositories/recordRepository';
+import type { Transaction } from '../../repositories/Transaction';
+import type { PendingOp } from '../../stores/recordStore';
+import { groupByKey } from '../../utils/collections';
+import { readCheckpoint, updateCheckpoint, type SyncContext } from './syncContext';
+
+/** The 15 s timeout allows 480,000 bytes at 256 kbit/s; the rest is left for latency. */
+export const MAX_PUSH_BYTES = 400_000;
+
+const textEncoder = new TextEncoder();
+
+/** Keeps a job and its lines adjacent, so that other devices usually receive them together. */
+function orderByJob(pendingOps: Iterable<PendingOp>): PendingOp[] {
+  return [...groupByKey(pendingOps, (op) => getOwningJobId(op) ?? op.id).values()].flat();
+}
+
+/** Builds the ops of as many `candidates` as fit in one request. */
+async function buildBatch(transaction: Transaction, candidates: PendingOp[]) {
+  await loadOwningJobLines(transaction, candidates);
+  const ops: SyncOp[] = [];
+  let consumedCount = 0;
+  let sizeBytes = 0;
+  for (const pendingOp of candidates) {
+    const record = isRecordReadable(transaction, pendingOp) && getRecord(transaction, pendingOp);
+    if (record) {
+      const op = {
+        entity: pendingOp.entity,
+        id: record.id,
+        op: record.deleted ? 'delete' : 'upsert',
+        record,
+      } as SyncOp;
+      sizeBytes += textEncoder.encode(JSON.stringify(op)).length;
+      if (sizeBytes > MAX_PUSH_BYTES && ops.length > 0) break;
+      ops.push(op);
+    } else {
+      transaction.putRow('pendingOp', getPendingOpId(pendingOp), {
+        ...pendingOp,
+        rejectionMessage: 'The stored record is unreadable',
+      });
+    }
+    consumedCount += 1;
+  }
+  return { ops, consumedCount };
+}
+
+async function applyPushResponse(
+  transaction: Transaction,
+  sentOps: SyncOp[],
+  { rejectedOps, cursor }: PushResponse,
+): Promise<void> {
+  await loadOwningJobLines(transaction, sentOps.map(getRecordReference));
+  const rejectionMessages = new Map(rejectedOps.map((op) => [getPendingOpId(op), op.message]));
+
+  for (const op of sentOps) {
+    const reference = getRecordReference(op);
+    // A record that was edited during the request stays queued.
+    if (getRecord(transaction, reference)?.updatedAt !== op.record.updatedAt) continue;
+
+    const pendingOpId = getPendingOpId(reference);
+    const rejectionMessage = rejectionMessages.get(pendingOpId);
+    if (rejectionMessage === undefined) transaction.deleteRow('pendingOp', pendingOpId);
+    else transaction.putRow('pendingOp', pendingOpId, { ...reference, rejectionMessage });
+  }
+  if (cursor !== undefined) updateCheckpoint(transaction, { cursor });
+}
+
+/** Sends each op that is queued now, once. A rejected op stays queued with the server's message. */
+export async function pushPendingOps({ database, pushOps }: SyncContext): Promise<void> {
+  const pendingOps = orderByJob(database.getTables().pendingOp.values());
+  let nextIndex = 0;
+  while (nextIndex < pendingOps.length) {
+    const candidates = pendingOps.slice(nextIndex, nextIndex + MAX_OPS_PER_PUSH);
+    const { ops, consumedCount } = await database.runTransaction((transaction) =>
+      buildBatch(transaction, candidates),
+    );
+    const response = await pushOps({ ops, since: readCheckpoint(database).cursor });
+    await database.runTransaction((transaction) => applyPushResponse(transaction, ops, response));
+    nextIndex += consumedCount;
+  }
+}
