@@ -1,0 +1,11 @@
+/// <reference types="expo/types/metro-require" />
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}

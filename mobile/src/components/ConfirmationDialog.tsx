@@ -1,0 +1,99 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+import { create } from 'zustand';
+import { i18n } from '../i18n';
+import { SPACING, useColors } from '../theme';
+import { ActionButton } from './ActionButton';
+import { Typography } from './Typography';
+
+interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface ConfirmationState {
+  request?: Confirmation & { resolve: (isConfirmed: boolean) => void };
+}
+
+const useConfirmationStore = create<ConfirmationState>(() => ({}));
+
+function settleRequest(isConfirmed: boolean): void {
+  useConfirmationStore.getState().request?.resolve(isConfirmed);
+  useConfirmationStore.setState({ request: undefined });
+}
+
+/** Asks a yes-or-no question. Dismissing the dialog, or replacing it with another, answers no. */
+export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+  settleRequest(false);
+  Keyboard.dismiss();
+  return new Promise((resolve) =>
+    useConfirmationStore.setState({ request: { ...confirmation, resolve } }),
+  );
+}
+
+export function confirmDiscard(): Promise<boolean> {
+  return requestConfirmation({
+    title: i18n.t('common.discardTitle'),
+    message: i18n.t('common.discardMessage'),
+    confirmLabel: i18n.t('common.discard'),
+    cancelLabel: i18n.t('common.keepEditing'),
+    isDestructive: true,
+  });
+}
+
+export function confirmDeletion(title: string, message: string): Promise<boolean> {
+  return requestConfirmation({
+    title,
+    message,
+    confirmLabel: i18n.t('common.delete'),
+    isDestructive: true,
+  });
+}
+
+/** Rendered once, at the root. */
+export function ConfirmationDialog() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const request = useConfirmationStore((state) => state.request);
+  if (!request) return null;
+  return (
+    <Portal>
+      <Dialog
+        visible
+        onDismiss={() => settleRequest(false)}
+        testID="confirmation"
+        style={[styles.dialog, { backgroundColor: colors.overlay }]}
+      >
+        <Dialog.Title style={styles.title}>{request.title}</Dialog.Title>
+        <ScrollView contentContainerStyle={styles.message}>
+          <Typography variant="bodyLarge" color="onSurfaceVariant">
+            {request.message}
+          </Typography>
+        </ScrollView>
+        <Dialog.Actions style={styles.actions}>
+          <ActionButton
+            variant="text"
+            label={request.cancelLabel ?? t('common.cancel')}
+            onPress={() => settleRequest(false)}
+          />
+          <ActionButton
+            label={request.confirmLabel}
+            isDestructive={request.isDestructive}
+            onPress={() => settleRequest(true)}
+          />
+        </Dialog.Actions>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { maxHeight: '90%' },
+  title: { fontSize: 22, lineHeight: 28 },
+  message: { paddingHorizontal: SPACING.xl },
+  actions: { flexWrap: 'wrap', rowGap: SPACING.sm, paddingTop: SPACING.xl },
+});

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING, useColors } from '../theme';
+import { Typography } from './Typography';
+
+interface SectionHeaderProps {
+  title: string;
+  amount?: string;
+  /** Gives the header the screen's background, to cover the rows that scroll beneath it. */
+  isSticky?: boolean;
+  /** Actions at the end of the line. */
+  children?: ReactNode;
+}
+
+export function SectionHeader({ title, amount, isSticky, children }: SectionHeaderProps) {
+  const colors = useColors();
+  return (
+    <View
+      style={[
+        styles.header,
+        !children && styles.textOnly,
+        amount === undefined && styles.wrapping,
+        isSticky && { backgroundColor: colors.surface },
+      ]}
+    >
+      <Typography
+        role="heading"
+        variant="titleMedium"
+        color="primary"
+        numberOfLines={2}
+        style={styles.title}
+      >
+        {title}
+      </Typography>
+      {amount !== undefined && (
+        <Typography variant="titleMedium" color="primary" isCompact>
+          {amount}
+        </Typography>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm, minHeight: 40 },
+  textOnly: { paddingTop: SPACING.md },
+  wrapping: { flexWrap: 'wrap' },
+  title: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,153 @@
+import {
+  BottomSheetModal,
+  BottomSheetScrollView,
+  BottomSheetTextInput,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useCallback, useEffect, useRef, type ComponentType, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, StyleSheet, View, type TextInputProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SPACING, useColors } from '../theme';
+import { confirmDiscard } from './ConfirmationDialog';
+import { IconAction } from './IconAction';
+import { SheetBackdrop } from './SheetBackdrop';
+import { InputComponentContext } from './TextField';
+import { Typography } from './Typography';
+
+interface SheetProps {
+  title: string;
+  /** Called once the user has closed the sheet. The parent then stops rendering it. */
+  onClose: () => void;
+  /** Makes closing ask first. */
+  hasUnsavedChanges?: boolean;
+  /** Gives the sheet a fixed height and no padding, for children that bring their own list. */
+  holdsList?: boolean;
+  /** Shown before the close button. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+const LIST_SNAP_POINTS = ['100%'];
+
+/**
+ * A modal bottom sheet that is open for as long as it is rendered. Its children render in a portal,
+ * one update late, so a text input's value must come from state or a form field inside them.
+ */
+export function Sheet({
+  title,
+  onClose,
+  hasUnsavedChanges = false,
+  holdsList = false,
+  actions,
+  children,
+}: SheetProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  const requestClose = useCallback(async () => {
+    Keyboard.dismiss();
+    if (!hasUnsavedChanges || (await confirmDiscard())) modalRef.current?.dismiss();
+  }, [hasUnsavedChanges]);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    return () => Keyboard.dismiss();
+  }, []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      void requestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [requestClose]);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <SheetBackdrop {...props} onPress={() => void requestClose()} />
+    ),
+    [requestClose],
+  );
+
+  const header = (
+    <View style={styles.header}>
+      <Typography
+        role="heading"
+        variant="titleLarge"
+        color="primary"
+        numberOfLines={2}
+        style={styles.fill}
+      >
+        {title}
+      </Typography>
+      {actions}
+      <IconAction
+        icon={X}
+        color="onSurfaceVariant"
+        label={t('common.close')}
+        onPress={() => void requestClose()}
+      />
+    </View>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The library also reports the end of the closing animation of a sheet that was unmounted.
+      onDismiss={() => modalRef.current && onClose()}
+      stackBehavior="push"
+      accessible={false}
+      enableDynamicSizing={!holdsList}
+      snapPoints={holdsList ? LIST_SNAP_POINTS : undefined}
+      topInset={insets.top + SPACING.lg}
+      enablePanDownToClose={!hasUnsavedChanges}
+      enableContentPanningGesture={false}
+      keyboardBehavior={holdsList ? 'extend' : 'interactive'}
+      keyboardBlurBehavior="restore"
+      backdropComponent={renderBackdrop}
+      backgroundStyle={[styles.background, { backgroundColor: colors.overlay }]}
+      handleStyle={styles.handle}
+      handleIndicatorStyle={{ backgroundColor: colors.outlineVariant, width: 36 }}
+    >
+      <InputComponentContext value={BottomSheetTextInput as ComponentType<TextInputProps>}>
+        {holdsList ? (
+          <View role="dialog" aria-modal aria-label={title} style={styles.fill}>
+            {header}
+            {children}
+          </View>
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View role="dialog" aria-modal aria-label={title}>
+              {header}
+              <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+                {children}
+              </View>
+            </View>
+          </BottomSheetScrollView>
+        )}
+      </InputComponentContext>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  handle: { paddingBottom: SPACING.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+  },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});

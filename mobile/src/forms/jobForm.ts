@@ -1,0 +1,110 @@
+import {
+  calculateJobTotals,
+  parseDiscountPct,
+  parseMoney,
+  parseRate,
+  type DiscountType,
+  type JobTotals,
+  type ParseResult,
+} from '@mastrino/core';
+import type { UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import type { Formatters } from '../i18n/formatters';
+import type {
+  AttachmentContent,
+  JobContent,
+  LabourEntryContent,
+  MaterialLineContent,
+} from '../services/jobs/jobContent';
+import {
+  allowEmpty,
+  createParsedField,
+  getParsedValue,
+  optionalLongTextField,
+  reportIssue,
+  shortTextField,
+} from './fields';
+
+/** Each kind keeps its own text, so switching kind never reads 10 % as 10.00. */
+export interface DiscountValues {
+  type: DiscountType;
+  percent: string;
+  fixed: string;
+}
+
+export function parseDiscountValue({ type, percent, fixed }: DiscountValues): ParseResult<number> {
+  switch (type) {
+    case 'none':
+      return { ok: true, value: 0 };
+    case 'percent':
+      return allowEmpty(parseDiscountPct, 0)(percent);
+    case 'fixed':
+      return allowEmpty(parseMoney, 0)(fixed);
+  }
+}
+
+const discountField = z.custom<DiscountValues>().transform((discount, context) => {
+  const result = parseDiscountValue(discount);
+  return result.ok
+    ? { discountType: discount.type, discountValue: result.value }
+    : reportIssue(context, result.errorCode, discount.type);
+});
+
+export const jobFormSchema = z
+  .object({
+    clientId: z
+      .string()
+      .transform((clientId, context) => clientId || reportIssue(context, 'clientRequired')),
+    date: z.string(),
+    title: shortTextField,
+    rate: createParsedField(allowEmpty(parseRate, undefined)),
+    discount: discountField,
+    description: optionalLongTextField,
+    notes: optionalLongTextField,
+    // Lines and attachments are validated when they are added.
+    labourEntries: z.custom<LabourEntryContent[]>(),
+    materialLines: z.custom<MaterialLineContent[]>(),
+    attachments: z.custom<AttachmentContent[]>(),
+  })
+  .transform(({ rate, discount, ...fields }, context): JobContent => {
+    const needsRate = fields.labourEntries.some((entry) => entry.rateCents === undefined);
+    if (rate === undefined && needsRate) return reportIssue(context, 'rateRequired', 'rate');
+    return { ...fields, ...discount, rateCents: rate ?? 0 };
+  });
+
+export type JobFormValues = z.input<typeof jobFormSchema>;
+export type JobForm = UseFormReturn<JobFormValues, unknown, JobContent>;
+
+export function createJobFormValues(
+  { rateCents, discountType, discountValue, ...content }: JobContent,
+  formatters: Formatters,
+): JobFormValues {
+  const hasRate = rateCents > 0 || content.labourEntries.length > 0;
+  return {
+    ...content,
+    description: content.description ?? '',
+    notes: content.notes ?? '',
+    rate: hasRate ? formatters.formatMoneyInput(rateCents) : '',
+    discount: {
+      type: discountType,
+      percent: discountType === 'percent' ? formatters.formatDecimal(discountValue) : '',
+      fixed: discountType === 'fixed' ? formatters.formatMoneyInput(discountValue) : '',
+    },
+  };
+}
+
+/** The totals of the form as it is typed. A number that doesn't parse counts as zero. */
+export function calculateFormTotals({
+  rate,
+  discount,
+  labourEntries,
+  materialLines,
+}: Pick<JobFormValues, 'rate' | 'discount' | 'labourEntries' | 'materialLines'>): JobTotals {
+  return calculateJobTotals({
+    rateCents: getParsedValue(parseRate(rate)) ?? 0,
+    discountType: discount.type,
+    discountValue: getParsedValue(parseDiscountValue(discount)) ?? 0,
+    labourEntries,
+    materialLines,
+  });
+}

@@ -1,0 +1,18 @@
+import type { Settings } from '@mastrino/core';
+import { useStore } from 'zustand';
+import type { Table, TableName, Tables } from '../stores/recordStore';
+import { getSettings } from '../stores/selectors';
+import { useAccount } from './useAccount';
+
+/** Re-renders when the result of `select` changes identity, so `select` must not build a new object. */
+export function useTables<Selection>(select: (tables: Tables) => Selection): Selection {
+  return useStore(useAccount().database.store, (state) => select(state.tables));
+}
+
+export function useTable<T extends TableName>(tableName: T): Table<T> {
+  return useTables((tables) => tables[tableName]);
+}
+
+export function useSettings(): Settings {
+  return useTables((tables) => getSettings(tables.settings));
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+import { confirmDiscard } from '../components/ConfirmationDialog';
+import { useAsyncAction } from './useAsyncAction';
+
+/**
+ * Asks before the screen is left by any means while `hasUnsavedChanges`. Call the returned function
+ * after saving, to leave without the question.
+ */
+export function useUnsavedChangesGuard(
+  hasUnsavedChanges: boolean,
+  onDiscard?: () => Promise<void>,
+) {
+  const navigation = useNavigation();
+  const isLeavingAllowed = useRef(false);
+
+  const confirmLeaving = useAsyncAction(async (leaveScreen: () => void) => {
+    if (!(await confirmDiscard())) return;
+    await onDiscard?.();
+    leaveScreen();
+  });
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    const leaveScreen = () => navigation.dispatch(data.action);
+    if (isLeavingAllowed.current) leaveScreen();
+    else confirmLeaving.run(leaveScreen);
+  });
+
+  return function allowLeaving() {
+    isLeavingAllowed.current = true;
+  };
+}

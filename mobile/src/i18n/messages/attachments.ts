@@ -1,0 +1,3 @@
+import { defineMessages } from '../languages';
+
+export const attachmentsMessages = defineMessages({ en: {}, it: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../languages';
+
+export const documentsMessages = defineMessages({ en: {}, it: {} });

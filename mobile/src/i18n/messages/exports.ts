@@ -1,0 +1,3 @@
+import { defineMessages } from '../languages';
+
+export const exportsMessages = defineMessages({ en: {}, it: {} });

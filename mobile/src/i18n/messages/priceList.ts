@@ -1,0 +1,36 @@
+import { defineMessages } from '../languages';
+
+export const priceListMessages = defineMessages({
+  en: {
+    title: 'Price list',
+    search: 'Search materials',
+    new: 'New item',
+    edit: 'Edit item',
+    emptyTitle: 'Add materials you use often',
+    emptyMessage: 'Then one tap puts them on a job, with their cost and markup.',
+    material: 'Material',
+    unit: 'Unit',
+    unitCost: 'Unit cost',
+    markup: 'Markup',
+    sellingPrice: 'Selling price',
+    pieces: 'pcs',
+    pack: 'pack',
+    deleteMessage: 'Jobs that already use it keep their prices.',
+  },
+  it: {
+    title: 'Listino',
+    search: 'Cerca materiali',
+    new: 'Nuova voce',
+    edit: 'Modifica voce',
+    emptyTitle: 'Aggiungi i materiali che usi spesso',
+    emptyMessage: 'Poi basta un tocco per metterli in un lavoro, con costo e ricarico.',
+    material: 'Materiale',
+    unit: 'Unità',
+    unitCost: 'Costo unitario',
+    markup: 'Ricarico',
+    sellingPrice: 'Prezzo di vendita',
+    pieces: 'pz',
+    pack: 'conf.',
+    deleteMessage: 'I lavori che usano già questa voce mantengono i loro prezzi.',
+  },
+});

@@ -1,0 +1,3 @@
+import { defineMessages } from '../languages';
+
+export const proMessages = defineMessages({ en: {}, it: {} });

@@ -1,0 +1,10 @@
+import { defineMessages } from '../languages';
+
+export const summariesMessages = defineMessages({
+  en: {
+    title: 'Summaries',
+  },
+  it: {
+    title: 'Riepiloghi',
+  },
+});
