@@ -1,0 +1,1 @@
+export { CloudScreen as default } from '../src/screens/cloud/CloudScreen';

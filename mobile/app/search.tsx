@@ -1,0 +1,1 @@
+export { JobSearchScreen as default } from '../src/screens/home/JobSearchScreen';

@@ -1,0 +1,100 @@
+import { RESET_CODE_LIFETIME_MINUTES } from '@mastrino/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { FormTextField } from '../../components/FormTextField';
+import { Sheet } from '../../components/Sheet';
+import { Typography } from '../../components/Typography';
+import { emailFormSchema, resetPasswordFormSchema } from '../../forms/accountForms';
+import { useSessionManager } from '../../hooks/useSessionManager';
+import { selectLanguage } from '../../i18n/languages';
+import { EmailField, PasswordField } from './CredentialFields';
+import { SubmitButton } from './SubmitButton';
+import { useAccountForm } from './useAccountForm';
+
+export function ResetPasswordSheet({
+  initialEmail,
+  onClose,
+}: {
+  initialEmail: string;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  const [{ email, isCodeSent }, setProgress] = useState({ email: initialEmail, isCodeSent: false });
+  return (
+    <Sheet title={t('account.resetTitle')} onClose={onClose}>
+      {isCodeSent ? (
+        <NewPasswordStep
+          email={email}
+          onRestart={() => setProgress({ email, isCodeSent: false })}
+          onDone={onClose}
+        />
+      ) : (
+        <RequestCodeStep
+          email={email}
+          onSent={(sentTo) => setProgress({ email: sentTo, isCodeSent: true })}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+function RequestCodeStep({ email, onSent }: { email: string; onSent: (email: string) => void }) {
+  const { t, i18n } = useTranslation();
+  const sessionManager = useSessionManager();
+  const { form, submission } = useAccountForm(emailFormSchema, { email }, async (values) => {
+    await sessionManager.requestResetCode({ ...values, language: selectLanguage([i18n.language]) });
+    onSent(values.email);
+  });
+  return (
+    <>
+      <Typography color="onSurfaceVariant">{t('account.resetIntro')}</Typography>
+      <EmailField control={form.control} name="email" onSubmitEditing={submission.submit} />
+      <SubmitButton label={t('account.sendCode')} submission={submission} />
+    </>
+  );
+}
+
+function NewPasswordStep({
+  email,
+  onRestart,
+  onDone,
+}: {
+  email: string;
+  onRestart: () => void;
+  onDone: () => void;
+}) {
+  const { t } = useTranslation();
+  const sessionManager = useSessionManager();
+  const { form, submission } = useAccountForm(
+    resetPasswordFormSchema,
+    { code: '', password: '' },
+    async (values) => {
+      await sessionManager.resetPassword({ ...values, email });
+      onDone();
+    },
+  );
+  return (
+    <>
+      <Typography color="onSurfaceVariant">
+        {t('account.codeSent', { email, minutes: RESET_CODE_LIFETIME_MINUTES })}
+      </Typography>
+      <FormTextField
+        control={form.control}
+        name="code"
+        label={t('account.code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('account.newPassword')}
+        isNew
+        onSubmitEditing={submission.submit}
+      />
+      <SubmitButton label={t('account.changePassword')} submission={submission} />
+      <ActionButton variant="text" label={t('account.requestAnotherCode')} onPress={onRestart} />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { confirmDeletion } from '../../components/ConfirmationDialog';
+import { useAccount } from '../../hooks/useAccount';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useTable, useTables } from '../../hooks/useTables';
+import { assertClientHasNoJobs, deleteClient } from '../../services/clients';
+import { compareJobsNewestFirst, groupJobsByClient } from '../../stores/selectors';
+import { groupByMonth } from '../../utils/sections';
+
+export function useClientCard(clientId: string) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { database } = useAccount();
+  const client = useTables((tables) => tables.client.get(clientId));
+  const jobTable = useTable('job');
+  const jobs = useMemo(
+    () => [...(groupJobsByClient(jobTable).get(clientId) ?? [])].sort(compareJobsNewestFirst),
+    [jobTable, clientId],
+  );
+  const sections = useMemo(() => groupByMonth(jobs, formatters), [jobs, formatters]);
+
+  const deletion = useAsyncAction(async () => {
+    assertClientHasNoJobs(database, clientId);
+    if (
+      !(await confirmDeletion(
+        t('common.deleteNamed', { name: client?.name }),
+        t('clients.deleteMessage'),
+      ))
+    )
+      return;
+    await deleteClient(database, clientId);
+    router.back();
+  });
+
+  return { client, jobs, sections, deleteClient: deletion.run };
+}

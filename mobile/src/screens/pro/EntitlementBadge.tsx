@@ -1,0 +1,3 @@
+export function EntitlementBadge() {
+  return null;
+}
