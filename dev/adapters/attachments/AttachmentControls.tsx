@@ -1,0 +1,3 @@
+export function AttachmentControls() {
+  return null;
+}

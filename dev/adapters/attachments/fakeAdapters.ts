@@ -1,0 +1,5 @@
+import type { AttachmentAdapters } from '@mastrino/mobile/src/adapters/attachments';
+
+export function createFakeAttachmentAdapters() {
+  return {} satisfies AttachmentAdapters;
+}

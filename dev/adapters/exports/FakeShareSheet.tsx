@@ -1,0 +1,3 @@
+export function FakeShareSheet() {
+  return null;
+}

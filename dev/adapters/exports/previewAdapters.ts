@@ -1,0 +1,5 @@
+import type { ExportAdapters } from '@mastrino/mobile/src/adapters/exports';
+
+export function createPreviewExportAdapters(_serverUrl: string): ExportAdapters {
+  return {};
+}

@@ -1,0 +1,44 @@
+import type { Adapters } from '@mastrino/mobile/src/adapters';
+import type { TokenStorage } from '@mastrino/mobile/src/adapters/tokenStorage';
+import { memoize } from 'es-toolkit/function';
+import { createFakeAttachmentAdapters } from './attachments/fakeAdapters';
+import { createFakeBillingAdapters } from './billing/fakeAdapters';
+import { createFakeExportAdapters } from './exports/fakeAdapters';
+import { FakeApiClient } from './FakeApiClient';
+import { FakeMonitor } from './FakeMonitor';
+import { InMemoryStorage } from './InMemoryStorage';
+import { createFakeSpeechAdapters } from './speech/fakeAdapters';
+
+export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
+
+function createInMemoryTokenStorage(): TokenStorage {
+  let storedToken: string | null = null;
+  function storeToken(token: string | null) {
+    storedToken = token;
+    return Promise.resolve();
+  }
+  return {
+    readToken: () => Promise.resolve(storedToken),
+    writeToken: storeToken,
+    deleteToken: () => storeToken(null),
+  };
+}
+
+let createdIdCount = 0;
+
+/** One phone's adapters for tests: in memory, and controllable through their own fields. */
+export function createFakeAdapters() {
+  return {
+    apiClient: new FakeApiClient(),
+    createId: () => `id-${++createdIdCount}`,
+    getLanguageCodes: () => ['en'],
+    openStorage: memoize((_databaseName: string) => new InMemoryStorage()),
+    tokenStorage: createInMemoryTokenStorage(),
+    networkMonitor: new FakeMonitor(),
+    foregroundMonitor: new FakeMonitor(),
+    ...createFakeAttachmentAdapters(),
+    ...createFakeBillingAdapters(),
+    ...createFakeExportAdapters(),
+    ...createFakeSpeechAdapters(),
+  } satisfies Adapters;
+}

@@ -1,0 +1,52 @@
+import type { Adapters } from '@mastrino/mobile/src/adapters';
+import { appStateMonitor } from '@mastrino/mobile/src/adapters/foregroundMonitor';
+import { openKeyValueStorage } from '@mastrino/mobile/src/adapters/keyValueStorage';
+import type { NetworkMonitor } from '@mastrino/mobile/src/adapters/networkMonitor';
+import type { TokenStorage } from '@mastrino/mobile/src/adapters/tokenStorage';
+import { createApiClient } from '@mastrino/mobile/src/services/api/apiClient';
+import { switchStore } from '../preview/serverControl';
+import { createPreviewAttachmentAdapters } from './attachments/previewAdapters';
+import { createPreviewBillingAdapters } from './billing/previewAdapters';
+import { createPreviewExportAdapters } from './exports/previewAdapters';
+import { createPreviewSpeechAdapters } from './speech/previewAdapters';
+
+const TOKEN_KEY = 'sessionToken';
+
+const fakeTokenStorage: TokenStorage = {
+  readToken: () => Promise.resolve(localStorage.getItem(TOKEN_KEY)),
+  writeToken: (token) => Promise.resolve(localStorage.setItem(TOKEN_KEY, token)),
+  deleteToken: () => Promise.resolve(localStorage.removeItem(TOKEN_KEY)),
+};
+
+/** Disconnected when the browser is, or when the panel's offline switch is on. */
+const fakeNetworkMonitor: NetworkMonitor = {
+  subscribe(listener) {
+    const reportState = () => listener(navigator.onLine && !switchStore.getState().isOffline);
+    const unsubscribe = switchStore.subscribe(reportState);
+    addEventListener('online', reportState);
+    addEventListener('offline', reportState);
+    reportState();
+    return () => {
+      unsubscribe();
+      removeEventListener('online', reportState);
+      removeEventListener('offline', reportState);
+    };
+  },
+};
+
+/** The adapters of the browser preview. */
+export function createPreviewAdapters(serverUrl: string): Adapters {
+  return {
+    apiClient: createApiClient(serverUrl),
+    createId: () => crypto.randomUUID(),
+    getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
+    openStorage: openKeyValueStorage,
+    tokenStorage: fakeTokenStorage,
+    networkMonitor: fakeNetworkMonitor,
+    foregroundMonitor: appStateMonitor,
+    ...createPreviewAttachmentAdapters(serverUrl),
+    ...createPreviewBillingAdapters(),
+    ...createPreviewExportAdapters(serverUrl),
+    ...createPreviewSpeechAdapters(),
+  };
+}

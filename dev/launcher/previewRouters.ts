@@ -1,0 +1,6 @@
+import type { Router } from 'express';
+
+/** Routes that the browser's stand-ins call. */
+export function createPreviewRouters(): Router[] {
+  return [];
+}

@@ -1,0 +1,34 @@
+import { BackHandler, TextInput } from 'react-native';
+import './preview.css';
+
+/** The Escape key stands in for Android's Back button. */
+function emulateBackButton(): void {
+  const handlers = new Set<() => unknown>();
+  Object.assign(BackHandler, {
+    addEventListener(_eventName: string, handler: () => unknown) {
+      handlers.add(handler);
+      return { remove: () => handlers.delete(handler) };
+    },
+  });
+  addEventListener(
+    'keyup',
+    ({ key }) => key === 'Escape' && [...handlers].reverse().some((handler) => handler()),
+  );
+}
+
+/** A browser scrolls even a clipped view to reveal a focused field, which displaces an opening sheet. */
+function preventClippedViewScrolling(): void {
+  const resetScroll = ({ target }: Event) => {
+    if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === 'hidden')
+      target.scrollTop = 0;
+  };
+  addEventListener('scroll', resetScroll, { capture: true });
+}
+
+/** Fills the gaps between react-native-web and a phone. */
+export function emulatePhoneBehaviour(): void {
+  emulateBackButton();
+  preventClippedViewScrolling();
+  // The bottom sheet's text input calls this on blur.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+}
