@@ -1,0 +1,26 @@
+import type { TourContext } from '../tour';
+
+export async function runTour({ phone, t, signIn, captureScreen }: TourContext): Promise<void> {
+  await phone.expectVisible(t('account.signIn'));
+  await captureScreen('sign-in');
+  await phone.fillFields({
+    [t('account.email')]: `${Date.now()}@mastrino.example`,
+    [t('account.password')]: 'incorrect',
+  });
+  await phone.tapElements(t('account.signIn'));
+  await captureScreen('sign-in-failed');
+  await phone.tapElements(t('account.forgotPassword'));
+  await captureScreen('reset-request');
+  await phone.tapElements(t('account.sendCode'));
+  await captureScreen('reset-code');
+  await phone.tapElements(t('common.close'), t('account.switchToCreate'));
+  await captureScreen('create');
+
+  await phone.tapElements(t('account.switchToSignIn'));
+  await signIn([]);
+  await captureScreen('empty-home');
+  await phone.tapElements(t('clients.title'));
+  await captureScreen('empty-clients');
+  await phone.tapElements(t('common.back'), t('priceList.title'));
+  await captureScreen('empty-price-list');
+}
