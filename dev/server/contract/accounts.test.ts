@@ -2,21 +2,11 @@ import {
   buildClientOp,
   expectError,
   runConcurrently,
-  setUpServer,
   TestClient,
-  type TestServer,
 } from '@mastrino/server/testing/harness';
-import { BACKENDS } from '../testing/backends';
+import { describeEachBackend } from '../testing/describeEachBackend';
 
-describe.each(BACKENDS)('%s', (_name, options) => {
-  let server: TestServer;
-  let client: TestClient;
-
-  beforeEach(async () => {
-    server ??= await setUpServer(options);
-    client = await server.createAccount();
-  });
-
+describeEachBackend(({ server, client }) => {
   function createAccount(email: string, password: string) {
     return client.sendRequest('POST', '/auth/account', { email, password });
   }

@@ -1,12 +1,6 @@
 import { buildAttachment, buildJob, buildLabourEntry } from '@mastrino/core/testing';
-import {
-  buildOp,
-  DAY_MS,
-  setUpServer,
-  type TestClient,
-  type TestServer,
-} from '@mastrino/server/testing/harness';
-import { BACKENDS } from '../testing/backends';
+import { buildOp, DAY_MS } from '@mastrino/server/testing/harness';
+import { describeEachBackend } from '../testing/describeEachBackend';
 
 // updatedAt is in 1970, so a purge that went by the device's clock would delete at once.
 const TOMBSTONE_FIELDS = { deleted: true, updatedAt: 2000 };
@@ -14,14 +8,10 @@ const DELETE_ATTACHMENT = buildOp('attachment', buildAttachment(TOMBSTONE_FIELDS
 const DELETE_JOB = buildOp('job', buildJob(TOMBSTONE_FIELDS));
 const ADD_NEWER_LINE = buildOp('labourEntry', buildLabourEntry({ updatedAt: 3000 }));
 
-describe.each(BACKENDS)('%s', (_name, options) => {
-  let server: TestServer;
-  let client: TestClient;
+describeEachBackend(({ server, client }) => {
   let remoteKey: string;
 
   beforeEach(async () => {
-    server ??= await setUpServer(options);
-    client = await server.createAccount();
     await client.pushOps([buildOp('job', buildJob()), buildOp('labourEntry', buildLabourEntry())]);
     ({ remoteKey } = await client.attachFile());
   });

@@ -1,32 +1,15 @@
 import { once } from 'node:events';
 import { Readable } from 'node:stream';
 import { LIMITS } from '@mastrino/core';
-import {
-  expectError,
-  runConcurrently,
-  setUpServer,
-  waitUntil,
-  type TestClient,
-  type TestServer,
-} from '@mastrino/server/testing/harness';
-import { BACKENDS } from '../testing/backends';
+import { expectError, runConcurrently, waitUntil } from '@mastrino/server/testing/harness';
+import { describeEachBackend } from '../testing/describeEachBackend';
 
 const ENCODINGS = [
   ['with Content-Length', (byteCount: number) => Buffer.alloc(byteCount)],
   ['in chunks', (byteCount: number) => new Blob([Buffer.alloc(byteCount)]).stream()],
 ] as const;
 
-afterEach(() => jest.restoreAllMocks());
-
-describe.each(BACKENDS)('%s', (_name, options) => {
-  let server: TestServer;
-  let client: TestClient;
-
-  beforeEach(async () => {
-    server ??= await setUpServer(options);
-    client = await server.createAccount();
-  });
-
+describeEachBackend(({ server, client }) => {
   /** Resolves once the server is storing the first half of a file. */
   async function startPartialUpload() {
     const { attachment, content } = await client.pushAttachment();

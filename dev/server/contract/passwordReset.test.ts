@@ -1,31 +1,14 @@
 import type { SessionResponse } from '@mastrino/core';
-import {
-  expectError,
-  MINUTE_MS,
-  runConcurrently,
-  setUpServer,
-  type TestClient,
-  type TestServer,
-} from '@mastrino/server/testing/harness';
-import { FakeMailer } from '../fakeMailer';
-import { BACKENDS } from '../testing/backends';
+import { expectError, MINUTE_MS, runConcurrently } from '@mastrino/server/testing/harness';
+import { describeEachBackend } from '../testing/describeEachBackend';
 
 const NEW_PASSWORD = 'new password';
-const mailer = new FakeMailer();
 
 function changeFirstDigit(code: string): string {
   return (code.startsWith('0') ? '1' : '0') + code.slice(1);
 }
 
-describe.each(BACKENDS)('%s', (_name, options) => {
-  let server: TestServer;
-  let client: TestClient;
-
-  beforeEach(async () => {
-    server ??= await setUpServer({ ...options, mailer });
-    client = await server.createAccount();
-  });
-
+describeEachBackend(({ server, client, mailer }) => {
   function requestCode(overrides: object = {}) {
     return client.sendRequest('POST', '/auth/reset-code', { email: client.email, ...overrides });
   }

@@ -1,14 +1,7 @@
 import { LIMITS } from '@mastrino/core';
 import { buildSummary } from '@mastrino/core/testing';
-import {
-  buildClientOp,
-  buildOp,
-  DAY_MS,
-  setUpServer,
-  type TestClient,
-  type TestServer,
-} from '@mastrino/server/testing/harness';
-import { BACKENDS } from '../testing/backends';
+import { buildClientOp, buildOp, DAY_MS } from '@mastrino/server/testing/harness';
+import { describeEachBackend } from '../testing/describeEachBackend';
 
 function buildClientOps(count: number, notes?: string) {
   return Array.from({ length: count }, (_, index) =>
@@ -16,15 +9,7 @@ function buildClientOps(count: number, notes?: string) {
   );
 }
 
-describe.each(BACKENDS)('%s', (_name, options) => {
-  let server: TestServer;
-  let client: TestClient;
-
-  beforeEach(async () => {
-    server ??= await setUpServer(options);
-    client = await server.createAccount();
-  });
-
+describeEachBackend(({ server, client }) => {
   async function syncFirstRecord(): Promise<number> {
     await client.pushOps([buildClientOp()]);
     return (await client.pullPage()).cursor;

@@ -6,16 +6,8 @@ import {
   buildMaterialLine,
   buildSettings,
 } from '@mastrino/core/testing';
-import {
-  buildClientOp,
-  buildOp,
-  DAY_MS,
-  expectError,
-  setUpServer,
-  type TestClient,
-  type TestServer,
-} from '@mastrino/server/testing/harness';
-import { BACKENDS } from '../testing/backends';
+import { buildClientOp, buildOp, DAY_MS, expectError } from '@mastrino/server/testing/harness';
+import { describeEachBackend } from '../testing/describeEachBackend';
 
 const OLDER_OP = buildClientOp({ name: 'Older', updatedAt: 1000 });
 const NEWER_OP = buildClientOp({ name: 'Newer', updatedAt: 2000 });
@@ -40,15 +32,7 @@ const INVALID_OPS = [
   ['no record', { ...OLDER_OP, record: undefined }, 'record'],
 ] as const;
 
-describe.each(BACKENDS)('%s', (_name, options) => {
-  let server: TestServer;
-  let client: TestClient;
-
-  beforeEach(async () => {
-    server ??= await setUpServer(options);
-    client = await server.createAccount();
-  });
-
+describeEachBackend(({ server, client }) => {
   test.each(CONFLICTS)('across pushes, %s', async (_title, ops, expectedOp) => {
     for (const op of ops) expect(await client.pushOps([op])).toEqual({ rejectedOps: [] });
     expect(await client.pullRecords()).toEqual([expectedOp.record]);

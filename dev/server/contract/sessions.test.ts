@@ -1,11 +1,5 @@
-import {
-  DAY_MS,
-  expectError,
-  setUpServer,
-  type TestClient,
-  type TestServer,
-} from '@mastrino/server/testing/harness';
-import { BACKENDS } from '../testing/backends';
+import { DAY_MS, expectError, type TestClient } from '@mastrino/server/testing/harness';
+import { describeEachBackend } from '../testing/describeEachBackend';
 
 const PROTECTED_ROUTES = [
   ['GET', '/auth/session'],
@@ -21,15 +15,7 @@ function readSession(client: TestClient) {
   return client.sendRequest('GET', '/auth/session');
 }
 
-describe.each(BACKENDS)('%s', (_name, options) => {
-  let server: TestServer;
-  let client: TestClient;
-
-  beforeEach(async () => {
-    server ??= await setUpServer(options);
-    client = await server.createAccount();
-  });
-
+describeEachBackend(({ server, client }) => {
   test('a session reports its user and the start of the trial', async () => {
     const { userId, trialStartedAt } = client.session;
     expect((await readSession(client)).body).toEqual({ userId, trialStartedAt });

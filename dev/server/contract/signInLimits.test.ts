@@ -2,27 +2,15 @@ import {
   expectError,
   MINUTE_MS,
   runConcurrently,
-  setUpServer,
   TestClient,
-  type TestServer,
 } from '@mastrino/server/testing/harness';
-import { BACKENDS } from '../testing/backends';
+import { describeEachBackend } from '../testing/describeEachBackend';
 
 function connectThroughProxy(client: TestClient, forwardedFor: string): TestClient {
   return client.cloneWith({ headers: { 'X-Forwarded-For': forwardedFor } });
 }
 
-afterEach(() => jest.restoreAllMocks());
-
-describe.each(BACKENDS)('%s', (_name, options) => {
-  let server: TestServer;
-  let client: TestClient;
-
-  beforeEach(async () => {
-    server ??= await setUpServer(options);
-    client = await server.createAccount();
-  });
-
+describeEachBackend(({ server, client }) => {
   function exhaustAddressLimit(getForwardedFor: (index: number) => string) {
     return runConcurrently(100, (index) =>
       connectThroughProxy(new TestClient(server.url), getForwardedFor(index)).signIn(),

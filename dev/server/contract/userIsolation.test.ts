@@ -1,23 +1,13 @@
-import {
-  buildClientOp,
-  expectError,
-  setUpServer,
-  type TestClient,
-  type TestServer,
-} from '@mastrino/server/testing/harness';
-import { BACKENDS } from '../testing/backends';
+import { buildClientOp, expectError, type TestClient } from '@mastrino/server/testing/harness';
+import { describeEachBackend } from '../testing/describeEachBackend';
 
 const OWNER_OP = buildClientOp({ name: "Owner's client" });
 
-describe.each(BACKENDS)('%s', (_name, options) => {
-  let server: TestServer;
-  let owner: TestClient;
+describeEachBackend(({ server, client: owner }) => {
   let otherUser: TestClient;
   let file: Awaited<ReturnType<TestClient['attachFile']>>;
 
   beforeEach(async () => {
-    server ??= await setUpServer(options);
-    owner = await server.createAccount();
     otherUser = await server.createAccount();
     await owner.pushOps([OWNER_OP]);
     file = await owner.attachFile();
