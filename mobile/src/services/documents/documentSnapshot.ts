@@ -1,0 +1,54 @@
+import type { BillingDetails, Currency, Summary } from '@mastrino/core';
+import type { LocalDatabase } from '../../repositories/LocalDatabase';
+import type { Transaction } from '../../repositories/Transaction';
+import { getSettings } from '../../stores/selectors';
+import { compareStrings } from '../../utils/collections';
+import { loadJobDetails, type JobDetails } from '../jobs/jobDetails';
+
+/** Both ends are included. */
+export type MonthRange = Pick<Summary, 'fromMonth' | 'toMonth'>;
+
+/** Selects what one client's document covers. A `Summary` is one. */
+export interface DocumentScope extends MonthRange {
+  clientId: string;
+  jobIds: readonly string[];
+}
+
+/** The records behind one client's document, as of one moment. */
+export interface DocumentSnapshot {
+  business: BillingDetails;
+  client: BillingDetails;
+  currency: Currency;
+  period: MonthRange;
+  /** Oldest first. */
+  jobs: JobDetails[];
+}
+
+/** Omits the jobs that are deleted or belong to another client. */
+export async function loadDocumentSnapshot(
+  transaction: Transaction,
+  { clientId, fromMonth, toMonth, jobIds }: DocumentScope,
+): Promise<DocumentSnapshot> {
+  const settings = getSettings(transaction.initialTables.settings);
+  const jobs = await loadJobDetails(transaction, jobIds);
+  return {
+    business: settings,
+    // During a restore, a job can arrive before its client.
+    client: transaction.getRow('client', clientId) ?? {},
+    currency: settings.currency,
+    period: { fromMonth, toMonth },
+    jobs: jobs
+      .filter((job) => job.clientId === clientId)
+      .sort(
+        (left, right) => compareStrings(left.date, right.date) || compareStrings(left.id, right.id),
+      ),
+  };
+}
+
+/** `loadDocumentSnapshot` in a transaction of its own. */
+export function readDocumentSnapshot(
+  database: LocalDatabase,
+  scope: DocumentScope,
+): Promise<DocumentSnapshot> {
+  return database.runTransaction((transaction) => loadDocumentSnapshot(transaction, scope));
+}
