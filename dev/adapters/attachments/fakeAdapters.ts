@@ -1,5 +1,9 @@
-import type { AttachmentAdapters } from '@mastrino/mobile/src/adapters/attachments';
+import { InMemoryDisk, InMemoryFileStore } from './InMemoryFileStore';
 
-export function createFakeAttachmentAdapters() {
-  return {} satisfies AttachmentAdapters;
+export function createFakeAttachmentAdapters(disk = new InMemoryDisk()) {
+  return {
+    disk,
+    documentFiles: new InMemoryFileStore(disk, 'file:///documents'),
+    cacheFiles: new InMemoryFileStore(disk, 'file:///cache'),
+  };
 }

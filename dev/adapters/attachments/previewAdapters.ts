@@ -1,5 +1,9 @@
 import type { AttachmentAdapters } from '@mastrino/mobile/src/adapters/attachments';
+import { FakeBrowserFileStore } from './FakeBrowserFileStore';
 
 export function createPreviewAttachmentAdapters(_serverUrl: string): AttachmentAdapters {
-  return {};
+  return {
+    documentFiles: new FakeBrowserFileStore('document-files'),
+    cacheFiles: new FakeBrowserFileStore('cache-files'),
+  };
 }

@@ -1,0 +1,6 @@
+import { createStore } from 'zustand/vanilla';
+
+export const attachmentSwitchStore = createStore(() => ({
+  isCameraDenied: false,
+  isDiskFull: false,
+}));

@@ -1,0 +1,95 @@
+import { Directory, File, FileMode } from 'expo-file-system';
+
+export interface ChunkReader {
+  /** Resolves with an empty array at the end of the file. */
+  readChunk(maxByteCount: number): Promise<Uint8Array>;
+  close(): Promise<void>;
+}
+
+export interface ChunkWriter {
+  writeChunk(bytes: Uint8Array): Promise<void>;
+  /** The file is complete once this has resolved. */
+  close(): Promise<void>;
+}
+
+/**
+ * The files under one root directory. Paths are relative and separated by "/". A method that
+ * creates a file also creates its parent directories, and replaces an existing file.
+ */
+export interface FileStore {
+  /** Of an existing file. Never store it: iOS moves the root directory when the app is updated. */
+  getUri(path: string): string;
+  /** Takes over a file that a picker, the camera or the printer wrote. */
+  moveFile(sourceUri: string, path: string): Promise<void>;
+  copyFile(sourceUri: string, path: string): Promise<void>;
+  /** In bytes; undefined if there is no such file. */
+  getSize(path: string): Promise<number | undefined>;
+  /** The names of the direct children; empty if there is no such directory. */
+  listDirectory(path: string): Promise<string[]>;
+  /** Deletes a file, or a directory with its contents. A missing path is no error. */
+  deletePath(path: string): Promise<void>;
+  openReader(path: string): Promise<ChunkReader>;
+  openWriter(path: string): Promise<ChunkWriter>;
+}
+
+/** Turns the exception of a synchronous native call into a rejection. */
+function runAsPromise<Result>(operation: () => Result): Promise<Result> {
+  return new Promise((resolve) => resolve(operation()));
+}
+
+export function createFileStore(root: Directory): FileStore {
+  function prepareDestination(path: string): File {
+    const file = new File(root, path);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    return file;
+  }
+
+  return {
+    getUri: (path) => new File(root, path).uri,
+
+    async moveFile(sourceUri, path) {
+      await new File(sourceUri).move(prepareDestination(path), { overwrite: true });
+    },
+
+    async copyFile(sourceUri, path) {
+      await new File(sourceUri).copy(prepareDestination(path), { overwrite: true });
+    },
+
+    getSize: (path) =>
+      runAsPromise(() => {
+        const file = new File(root, path);
+        return file.exists ? file.size : undefined;
+      }),
+
+    listDirectory: (path) =>
+      runAsPromise(() => {
+        const directory = new Directory(root, path);
+        return directory.exists ? directory.list().map(({ name }) => name) : [];
+      }),
+
+    deletePath: (path) =>
+      runAsPromise(() => {
+        [new File(root, path), new Directory(root, path)].find(({ exists }) => exists)?.delete();
+      }),
+
+    async openReader(path) {
+      const handle = await runAsPromise(() => new File(root, path).open(FileMode.ReadOnly));
+      return {
+        readChunk: (maxByteCount) => runAsPromise(() => handle.readBytes(maxByteCount)),
+        close: () => runAsPromise(() => handle.close()),
+      };
+    },
+
+    async openWriter(path) {
+      const handle = await runAsPromise(() => {
+        const file = prepareDestination(path);
+        file.create({ overwrite: true });
+        return file.open(FileMode.WriteOnly);
+      });
+      return {
+        writeChunk: (bytes) => runAsPromise(() => handle.writeBytes(bytes)),
+        close: () => runAsPromise(() => handle.close()),
+      };
+    },
+  };
+}
