@@ -23,7 +23,7 @@ export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
 /** Milliseconds since the epoch, up to the largest value that `Date` accepts. */
 export const timestampSchema = z.int().min(0).max(8.64e15);
 export const monthSchema = z.string().regex(/^\d{4}-(?:0[1-9]|1[0-2])$/);
-export const emailSchema = z.email().max(LIMITS.emailLength);
+export const emailSchema = z.string().max(LIMITS.emailLength).pipe(z.email());
 export const nameSchema = createTextSchema(LIMITS.nameLength).regex(/\S/, 'Must not be blank');
 export const longTextSchema = createTextSchema(LIMITS.longTextLength);
 export const sumCentsSchema = z.int().min(0);

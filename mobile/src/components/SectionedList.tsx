@@ -6,12 +6,14 @@ import { useAccount } from '../hooks/useAccount';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { SPACING, useColors } from '../theme';
 import type { ListSection } from '../utils/sections';
+import { Pill } from './Pill';
 import { SectionHeader } from './SectionHeader';
 
 const FLOATING_BUTTON_CLEARANCE = 88;
 
 type Row<Item> = { key: string } & (
-  { type: 'header'; title: string; amount?: string } | { type: 'item'; item: Item }
+  | ({ type: 'header'; title: string } & Pick<ListSection<Item>, 'amount' | 'action'>)
+  | { type: 'item'; item: Item }
 );
 
 export interface SectionedListProps<Item> {
@@ -25,19 +27,21 @@ export interface SectionedListProps<Item> {
   syncsOnPull?: boolean;
   /** The list scrolls to its top when this changes, as for a new search or filter. */
   scrollResetKey?: string;
+  /** Holds the visible rows still when rows above them come or go. Not for searches or filters. */
+  anchorsVisibleRows?: boolean;
 }
 
 function flattenSections<Item extends { id: string }>(
   sections: readonly ListSection<Item>[],
 ): Row<Item>[] {
-  return sections.flatMap(({ id, title, amount, items }) => {
+  return sections.flatMap(({ id, title, amount, action, items }) => {
     const itemRows = items.map((item): Row<Item> => ({
       type: 'item',
       key: `${id}/${item.id}`,
       item,
     }));
     if (title === undefined || items.length === 0) return itemRows;
-    return [{ type: 'header', key: id, title, amount }, ...itemRows];
+    return [{ type: 'header', key: id, title, amount, action }, ...itemRows];
   });
 }
 
@@ -50,6 +54,7 @@ export function SectionedList<Item extends { id: string }>({
   hasStickyHeaders,
   syncsOnPull,
   scrollResetKey,
+  anchorsVisibleRows,
 }: SectionedListProps<Item>) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -78,15 +83,16 @@ export function SectionedList<Item extends { id: string }>({
       renderItem={({ item: row }) => (
         <View style={styles.row}>
           {row.type === 'header' ? (
-            <SectionHeader title={row.title} amount={row.amount} isSticky={hasStickyHeaders} />
+            <SectionHeader title={row.title} amount={row.amount} isSticky={hasStickyHeaders}>
+              {row.action && <Pill tone="primary" {...row.action} />}
+            </SectionHeader>
           ) : (
             renderItem(row.item)
           )}
         </View>
       )}
       stickyHeaderIndices={stickyHeaderIndices}
-      // Anchoring to a visible row would scroll past the first results of a search or a filter.
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={{ disabled: !anchorsVisibleRows }}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : undefined}
       refreshControl={
         syncsOnPull ? (

@@ -1,6 +1,9 @@
 import type { Entity, RecordByEntity, RecordChange } from '@mastrino/core';
 import { InMemoryStorage } from '@mastrino/dev/adapters/InMemoryStorage';
 import { LocalDatabase } from '../repositories/LocalDatabase';
+import type { JobContent } from '../services/jobs/jobContent';
+import { saveJob } from '../services/jobs/saveJob';
+import { startJobEdit } from '../services/jobs/startJobEdit';
 import { applyPulledChanges } from '../services/sync/applyPulledChanges';
 
 export type RecordsByEntity = { [E in Entity]?: RecordByEntity[E][] };
@@ -28,4 +31,29 @@ export async function openTestDatabase(records: RecordsByEntity = {}, getNow?: (
 
 export function listQueuedIds(database: LocalDatabase): string[] {
   return Array.from(database.getTables().pendingOp.values(), (op) => op.id).sort();
+}
+
+/** Fails the write with the given 1-based number, counted from now. */
+export function failWrite(storage: InMemoryStorage, failingWriteNumber = 1): void {
+  let writeCount = 0;
+  storage.onWrite = () => {
+    if (++writeCount === failingWriteNumber) throw new Error('The disk is full');
+  };
+}
+
+/** Opens a job as the editor does, applies `changes` and saves. An unknown `jobId` creates the job. */
+export async function editJob(
+  database: LocalDatabase,
+  jobId: string,
+  changes: Partial<JobContent> | ((content: JobContent) => Partial<JobContent>),
+): Promise<void> {
+  const { baseline, edited } = await startJobEdit(
+    database,
+    { jobId, clientId: 'client-1' },
+    () => 'unused',
+  );
+  await saveJob(database, jobId, {
+    baseline,
+    edited: { ...edited, ...(typeof changes === 'function' ? changes(edited) : changes) },
+  });
 }

@@ -9,6 +9,7 @@ export interface ListSection<Item> {
   /** A section without a title has no header. */
   title?: string;
   amount?: string;
+  action?: { label: string; onPress: () => void };
   items: readonly Item[];
 }
 

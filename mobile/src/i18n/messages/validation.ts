@@ -21,6 +21,8 @@ export const validationMessages = defineMessages({
     durationTooLong: 'At most 24 hours per entry. For minutes, add “min”: 90 min',
     durationFractionalMinutes: 'That is not a whole number of minutes. Write it like 1:20',
     clientRequired: 'Choose a client',
+    jobsRequired: 'Choose at least one job',
+    tooManyJobs: 'A summary can have at most {{jobsPerSummary, number}} jobs. Choose fewer months.',
     nameRequired: 'Enter a name',
     vatNumberFormat: 'The VAT number must be 11 digits',
     taxCodeFormat: 'The tax code must be 16 letters and digits, or 11 digits',
@@ -55,6 +57,9 @@ export const validationMessages = defineMessages({
     durationTooLong: 'Al massimo 24 ore per voce. Per i minuti aggiungi “min”: 90 min',
     durationFractionalMinutes: 'Non è un numero intero di minuti. Scrivi ad esempio 1:20',
     clientRequired: 'Scegli un cliente',
+    jobsRequired: 'Scegli almeno un lavoro',
+    tooManyJobs:
+      'Un riepilogo può avere al massimo {{jobsPerSummary, number}} lavori. Scegli meno mesi.',
     nameRequired: 'Inserisci un nome',
     vatNumberFormat: 'La partita IVA deve avere 11 cifre',
     taxCodeFormat: 'Il codice fiscale deve avere 16 tra lettere e cifre, oppure 11 cifre',

@@ -32,17 +32,26 @@ export function completeJob(database: LocalDatabase, jobId: string): Promise<voi
 }
 
 /** Reopening an archived job also reopens the summaries that hold it; their other jobs stay archived. */
-export function reopenJob(database: LocalDatabase, jobId: string): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    const wasArchived = transaction.getRow('job', jobId)?.status === 'archived';
-    await setJobStatuses(transaction, [jobId], 'open');
-    if (!wasArchived) return;
-    for (const summary of listActiveRecords(transaction.initialTables.summary)) {
-      if (summary.status === 'archived' && summary.jobIds.includes(jobId)) {
-        editRecord(transaction, 'summary', { ...summary, status: 'open' });
-      }
+export async function reopenJobs(
+  transaction: Transaction,
+  jobIds: readonly string[],
+): Promise<void> {
+  const archivedJobIds = new Set(
+    jobIds.filter((jobId) => transaction.getRow('job', jobId)?.status === 'archived'),
+  );
+  await setJobStatuses(transaction, jobIds, 'open');
+  for (const summary of listActiveRecords(transaction.initialTables.summary)) {
+    if (
+      summary.status === 'archived' &&
+      summary.jobIds.some((jobId) => archivedJobIds.has(jobId))
+    ) {
+      editRecord(transaction, 'summary', { ...summary, status: 'open' });
     }
-  });
+  }
+}
+
+export function reopenJob(database: LocalDatabase, jobId: string): Promise<void> {
+  return database.runTransaction((transaction) => reopenJobs(transaction, [jobId]));
 }
 
 /**
