@@ -1,0 +1,17 @@
+import { addLabourTime } from './addLabourTime';
+
+describe('addLabourTime', () => {
+  it('extends the last entry', () => {
+    expect(addLabourTime([{ id: 'old', minutes: 60 }], 30, () => 'new')).toEqual([
+      { id: 'old', minutes: 90 },
+    ]);
+  });
+
+  it.each([{ rateCents: 0 }, { note: 'Travel' }, { minutes: 1440 }])(
+    'starts a new entry after one with %j',
+    (fields) => {
+      const entry = { id: 'old', minutes: 60, ...fields };
+      expect(addLabourTime([entry], 30, () => 'new')).toEqual([entry, { id: 'new', minutes: 30 }]);
+    },
+  );
+});

@@ -1,0 +1,178 @@
+import { calculateJobTotals } from '@mastrino/core';
+import { maxBy, omit } from 'es-toolkit';
+import fc from 'fast-check';
+import { ignoreExpectedError, ScriptedConnection } from '../../testing/ScriptedConnection';
+import { createSimulatedServer, SimulatedDevice, syncDevices } from '../../testing/SimulatedDevice';
+import { editJob, failWrite, listQueuedIds } from '../../testing/testDatabase';
+import { groupByKey } from '../../utils/collections';
+import { deleteClient, saveClient } from '../clients';
+import { readJobDetails } from '../jobs/jobDetails';
+import { completeJob, deleteJob } from '../jobs/jobLifecycle';
+import { saveSettings } from '../settings';
+
+const RUN_COUNT = Number(process.env.SIMULATION_RUN_COUNT ?? 300);
+const INITIAL_CLOCKS = [5_000_000, 5_000_000, 1_400_000];
+
+/** `target` picks one of a few ids, so that devices collide; `serial` makes each edit distinct. */
+type Edit = (device: SimulatedDevice, target: number, serial: number) => Promise<void>;
+
+const EDITS = {
+  renameJob: ({ database }, target, serial) =>
+    editJob(database, `job-${target}`, { title: `Title ${serial}`, rateCents: 3000 + serial }),
+  addLine: ({ database }, target, serial) =>
+    editJob(database, `job-${target}`, (job) => ({
+      labourEntries: [...job.labourEntries, { id: `labour-${serial}`, minutes: 60 }],
+    })),
+  changeLines: ({ database }, target, serial) =>
+    editJob(database, `job-${target}`, (job) => ({
+      labourEntries: job.labourEntries.map((entry) => ({ ...entry, minutes: serial + 1 })),
+    })),
+  removeLine: ({ database }, target) =>
+    editJob(database, `job-${target}`, (job) => ({ labourEntries: job.labourEntries.slice(1) })),
+  replacePhoto: ({ database }, target, serial) =>
+    editJob(database, `job-${target}`, {
+      attachments: [
+        {
+          id: `photo-${serial}`,
+          kind: 'photo',
+          fileName: 'a.jpg',
+          mime: 'image/jpeg',
+          sizeBytes: 1,
+        },
+      ],
+    }),
+  completeJob: ({ database }, target) => completeJob(database, `job-${target}`),
+  deleteJob: ({ database }, target) => deleteJob(database, `job-${target}`),
+  saveClient: ({ database }, target, serial) =>
+    saveClient(database, `client-${target}`, { edited: { name: `Client ${serial}` } }),
+  deleteClient: ({ database }, target) => deleteClient(database, `client-${target}`),
+  saveSettings: ({ database }, _target, serial) =>
+    saveSettings(database, { edited: { defaultRateCents: serial } }),
+} satisfies Record<string, Edit>;
+
+const stepArbitrary = fc.record({
+  deviceIndex: fc.nat(INITIAL_CLOCKS.length - 1),
+  target: fc.nat(2),
+  action: fc.oneof(
+    { weight: 4, arbitrary: fc.constantFrom(...(Object.keys(EDITS) as (keyof typeof EDITS)[])) },
+    { weight: 6, arbitrary: fc.constant('deliverMessages') },
+    {
+      weight: 2,
+      arbitrary: fc.constantFrom(
+        'dropMessage',
+        'restartApp',
+        'failWrite',
+        'moveClock',
+        'createBackup',
+        'restoreBackup',
+      ),
+    },
+  ),
+});
+
+type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+
+/** Plays `steps`, lets the devices sync undisturbed, and returns them with every version that a user saved. */
+async function runSimulation(steps: Step[]) {
+  const server = await createSimulatedServer();
+  const devices = await Promise.all(
+    INITIAL_CLOCKS.map((now) => SimulatedDevice.create(server, now)),
+  );
+  const connections = devices.map((device) => new ScriptedConnection(device, server));
+  const savedVersions = [];
+  let restoreBackup = server.createBackup();
+
+  for (const [serial, { deviceIndex, target, action }] of steps.entries()) {
+    const connection = connections[deviceIndex];
+    const { device } = connection;
+    for (const each of devices) each.now += target;
+
+    if (action === 'deliverMessages')
+      for (let count = 0; count <= target; count++) await connection.deliverMessage();
+    else if (action === 'dropMessage') await connection.dropMessage();
+    else if (action === 'restartApp')
+      await connection.dropMessage().then(() => device.restartApp());
+    else if (action === 'failWrite') failWrite(device.storage, target + 1);
+    else if (action === 'moveClock') device.now += target === 0 ? -5000 : 5000;
+    else if (action === 'createBackup') restoreBackup = server.createBackup();
+    else if (action === 'restoreBackup') await restoreBackup();
+    else {
+      const recordsBefore = device.readRecords();
+      await EDITS[action](device, target, serial).catch(ignoreExpectedError);
+      savedVersions.push(
+        ...Object.entries(device.readRecords()).filter(
+          ([key, record]) => record.updatedAt !== recordsBefore[key]?.updatedAt,
+        ),
+      );
+    }
+  }
+
+  for (const connection of connections) {
+    await connection.dropMessage();
+    connection.device.storage.onWrite = () => {};
+  }
+  await syncDevices(...devices);
+  const newDevice = await SimulatedDevice.create(server);
+  await newDevice.runSync();
+  return { devices, newDevice, savedVersions };
+}
+
+type Outcome = Awaited<ReturnType<typeof runSimulation>>;
+
+function expectConvergence({ devices, newDevice }: Outcome) {
+  for (const device of devices) {
+    expect(device.readRecords()).toEqual(newDevice.readRecords());
+    expect(listQueuedIds(device.database)).toEqual([]);
+  }
+}
+
+/** Each record ends as its newest saved version, or as the restoration of a job's newest tombstone. */
+function expectNoLostEdit({ newDevice, savedVersions }: Outcome) {
+  const finalRecords = newDevice.readRecords();
+  const omitDerivedFields = (record: object) =>
+    omit(record as Record<string, unknown>, ['totals', 'labourMinutes']);
+  for (const [key, entries] of groupByKey(savedVersions, ([key]) => key)) {
+    const versions = entries.map(([, record]) => record);
+    const restorations = versions
+      .filter((version) => version.deleted && key.startsWith('job:'))
+      .map((version) => ({ ...version, deleted: false, updatedAt: version.updatedAt + 1 }));
+    expect(finalRecords[key].updatedAt).toBeGreaterThanOrEqual(
+      maxBy(versions, (version) => version.updatedAt).updatedAt,
+    );
+    expect([...versions, ...restorations].map(omitDerivedFields)).toContainEqual(
+      omitDerivedFields(finalRecords[key]),
+    );
+  }
+}
+
+function expectNoHiddenWork({ newDevice }: Outcome) {
+  const records = newDevice.readRecords();
+  const hiddenRecords = Object.values(records).filter(({ jobId, deleted, updatedAt }) => {
+    const job = records[`job:${jobId}`];
+    return jobId && !deleted && (!job || (job.deleted && updatedAt > job.updatedAt));
+  });
+  expect(hiddenRecords).toEqual([]);
+}
+
+async function expectCorrectTotals({ newDevice: { database } }: Outcome) {
+  for (const job of await readJobDetails(database, [...database.getTables().job.keys()])) {
+    expect(calculateJobTotals(job)).toMatchObject(job.totals);
+  }
+}
+
+it(
+  'three devices converge and lose no edit, whatever the network, clocks, disks and backups do',
+  async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 120, size: 'max' }), async (steps) => {
+        const outcome = await runSimulation(steps);
+        expectConvergence(outcome);
+        expectNoLostEdit(outcome);
+        expectNoHiddenWork(outcome);
+        await expectCorrectTotals(outcome);
+      }),
+      { seed: 1, numRuns: RUN_COUNT },
+    );
+  },
+  RUN_COUNT * 1000,
+);

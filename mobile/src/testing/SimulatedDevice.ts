@@ -1,0 +1,92 @@
+import { InMemoryStorage } from '@mastrino/dev/adapters/InMemoryStorage';
+import { createInMemoryRepositories, InMemoryDatabase } from '@mastrino/dev/server';
+import { createSyncService } from '@mastrino/server';
+import { LocalDatabase } from '../repositories/LocalDatabase';
+import { runSync } from '../services/sync/runSync';
+import type { SyncContext } from '../services/sync/syncContext';
+
+export type SyncEndpoint = Omit<SyncContext, 'database'>;
+
+const USER_ID = 'user-1';
+
+function copyAsJson<Value>(value: Value): Value {
+  return JSON.parse(JSON.stringify(value));
+}
+
+/** The server's real sync logic for one account, in memory and without HTTP. */
+export async function createSimulatedServer() {
+  const database = new InMemoryDatabase();
+  const repositories = createInMemoryRepositories(database);
+  await repositories.auth.createUser({
+    id: USER_ID,
+    email: 'user@example.com',
+    passwordHash: '',
+    trialStartedAt: 0,
+  });
+  const service = createSyncService({ repositories, getNow: () => 1 });
+  const endpoint: SyncEndpoint = {
+    pushOps: (request) => service.pushOps(USER_ID, copyAsJson(request)),
+    pullChanges: (since) => service.pullChanges(USER_ID, since).then(copyAsJson),
+  };
+
+  /** Returns the function that restores the backup. */
+  function createBackup() {
+    const backup = database.createBackup();
+    return async () => {
+      database.restoreBackup(backup);
+      await repositories.sync.renewGeneration();
+    };
+  }
+
+  return { ...endpoint, createBackup };
+}
+
+/** A phone that runs the real local database and sync code on a clock of its own. */
+export class SimulatedDevice {
+  readonly storage = new InMemoryStorage();
+  database!: LocalDatabase;
+
+  private constructor(
+    private readonly endpoint: SyncEndpoint,
+    public now: number,
+  ) {}
+
+  static async create(endpoint: SyncEndpoint, now = 1_000_000): Promise<SimulatedDevice> {
+    const device = new SimulatedDevice(endpoint, now);
+    await device.restartApp();
+    return device;
+  }
+
+  async restartApp(): Promise<void> {
+    this.database = await LocalDatabase.open(this.storage, () => this.now);
+  }
+
+  runSync(overrides: Partial<SyncEndpoint> = {}): Promise<void> {
+    return runSync({ ...this.endpoint, ...overrides, database: this.database });
+  }
+
+  getJob(jobId = 'job-1') {
+    return this.database.getTables().job.get(jobId);
+  }
+
+  /** Every stored record, tombstones included, by "entity:id". */
+  readRecords() {
+    const records: Record<
+      string,
+      { id: string; updatedAt: number; deleted: boolean; jobId?: string }
+    > = {};
+    for (const [key, json] of this.storage.entries) {
+      const [table, id] = key.split('/');
+      const value = JSON.parse(json);
+      if (value.updatedAt !== undefined) records[`${table}:${id}`] = value;
+      for (const entry of value.labourEntries ?? []) records[`labourEntry:${entry.id}`] = entry;
+      for (const line of value.materialLines ?? []) records[`materialLine:${line.id}`] = line;
+    }
+    return records;
+  }
+}
+
+/** Three rounds carry every change, and the job restorations that it causes, to every device. */
+export async function syncDevices(...devices: SimulatedDevice[]): Promise<void> {
+  for (const device of [...devices, ...devices, ...devices]) await device.runSync();
+}
