@@ -22,6 +22,8 @@ function createTransform(platform) {
     {
       configFile: false,
       presets: ['babel-preset-expo'],
+      // The preset leaves import() to Metro.
+      plugins: ['@babel/plugin-transform-dynamic-import'],
       caller: { name: 'metro', bundler: 'metro', platform },
     },
   ];
