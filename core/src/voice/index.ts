@@ -1,2 +1,3 @@
 export { parseVoiceEntry } from './parseVoiceEntry';
+export { normalizeUnit } from './rules/unit';
 export type * from './types';

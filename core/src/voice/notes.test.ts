@@ -145,6 +145,32 @@ describe.each([
       '.5 hours',
     ],
   ],
+  [
+    'things that a remark counts',
+    [
+      'ring Steve about the 2 doors',
+      'chiedere a Mario delle 2 porte',
+      'la signora ha 2 cani',
+      'mind the 2 dogs',
+      'tornare tra 2 giorni con 3 prese',
+      'le 3 prese del bagno non funzionano',
+      'the 2 radiators upstairs are cold',
+      '2 termosifoni perdono',
+    ],
+  ],
+  [
+    'durations of something other than the work',
+    [
+      'the client was out for 2 hours',
+      'boiler runs for about 10 minutes then cuts out',
+      'la caldaia funziona per 10 minuti poi si spegne',
+      'prova di tenuta per 24 ore',
+    ],
+  ],
+  [
+    'number words that could be one number or two',
+    ['tariffa trenta tre prese', 'discount twenty five sockets'],
+  ],
 ])('%s go to the notes', (_title, sentences) => {
   test.each(sentences)('%s', (text) => {
     expect(parseFields(text)).toEqual(buildExpectedFields([withNotes(text)]));

@@ -15,7 +15,18 @@ test('returns an empty entry for blank text', () => {
     labourEntries: [],
     materialLines: [],
     unrecognizedText: '',
+    sourceTexts: { labour: [], rate: [], material: [], discount: [] },
     segments: [],
+  });
+});
+
+test('reports the words behind each value', () => {
+  const text = 'Due ore, 1h30, rate 40, 3 prese a 4, sconto 10, ricarico 20 su tutto';
+  expect(parseVoiceEntry(text).sourceTexts).toEqual({
+    labour: ['Due ore', '1h30'],
+    rate: ['rate 40'],
+    material: ['3 prese a 4, ricarico 20 su tutto'],
+    discount: ['sconto 10'],
   });
 });
 
@@ -64,6 +75,17 @@ describe.each<[string, SentenceCase[]]>([
         withMaterial('2', 'prese', 500),
         withDiscount('percent', 10),
       ],
+      ['took me 2 hours, 3 sockets x 4.50', withLabour(120), withMaterial('3', 'sockets', 450)],
+      [
+        'ci sono volute 3 ore, 1.200 viti a 2 centesimi',
+        withLabour(180),
+        withMaterial('1200', 'viti', 2),
+      ],
+      [
+        '1 ora, 3 lastre 2 x 1,20 a 9 euro',
+        withLabour(60),
+        withMaterial('3', 'lastre 2 x 1,20', 900),
+      ],
       [
         'un sifone 12 euro sconto 10%',
         withMaterial('1', 'sifone', 1200),
@@ -105,6 +127,11 @@ describe.each<[string, SentenceCase[]]>([
         withMaterial('3', 'prese', 400),
         withNotes('totale 12 euro'),
       ],
+      ['I was plastering for 3 hours', withLabour(180), withNotes('I was plastering for')],
+      ['ho tinteggiato per 3 ore', withLabour(180), withNotes('ho tinteggiato per')],
+      ['fitted the 3 sockets', withMaterial('3', 'sockets'), withNotes('fitted the')],
+      ['Bar Centrale 3 prese', withMaterial('3', 'prese'), withNotes('Bar Centrale')],
+      ['rate forty-five kitchen tap', withRate(4500), withNotes('kitchen tap')],
       ['done in 2 hours', withLabour(120), withNotes('done in')],
       ['3 ore, 24 ore di garanzia', withLabour(180), withNotes('24 ore di garanzia')],
       [

@@ -29,6 +29,20 @@ function collectMaterialLines(phrases: Phrase[]): VoiceMaterialLine[] {
     .map(({ value }) => (generalMarkup ? { markupPct: generalMarkup.value, ...value } : value));
 }
 
+function collectSourceTexts(cursor: Cursor, phrases: Phrase[]): VoiceEntry['sourceTexts'] {
+  const listTexts = (kind: Phrase['kind']) =>
+    phrases.filter((phrase) => phrase.kind === kind).map((phrase) => cursor.getText(phrase));
+  const [generalMarkup] = listTexts('markup');
+  return {
+    labour: listTexts('labour'),
+    rate: listTexts('rate'),
+    material: listTexts('material').map((text) =>
+      generalMarkup ? `${text}, ${generalMarkup}` : text,
+    ),
+    discount: listTexts('discount'),
+  };
+}
+
 /**
  * Reads hours, rates, materials and a discount from dictated Italian or English. It never guesses a
  * number: whatever has no single, exact reading is returned in `unrecognizedText`.
@@ -51,6 +65,7 @@ export function parseVoiceEntry(text: string): VoiceEntry {
       .filter((segment) => segment.kind === 'note')
       .map((segment) => segment.text)
       .join('\n'),
+    sourceTexts: collectSourceTexts(cursor, phrases),
     segments,
   };
 }

@@ -33,6 +33,8 @@ export interface VoiceEntry {
   materialLines: VoiceMaterialLine[];
   /** The note segments, one per line. */
   unrecognizedText: string;
+  /** The words behind each value, for keeping those of a value that is not applied. */
+  sourceTexts: Record<'labour' | 'rate' | 'material' | 'discount', string[]>;
   /** Every word of the text, in order, grouped by how it was read. */
   segments: VoiceSegment[];
 }

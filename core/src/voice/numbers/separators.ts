@@ -8,7 +8,7 @@ function findNearbySeparators(tokens: Token[], index: number): Set<string> {
   for (const direction of [-1, 1]) {
     for (let distance = 1; distance <= MAX_WORD_DISTANCE; distance++) {
       const token = tokens[index + direction * distance];
-      if (isClauseEnd(token) || token?.kind === 'digits') break;
+      if (isClauseEnd(token) || (token?.kind === 'digits' && separators.size > 0)) break;
       const separator = token?.lexiconEntry?.thousandsSeparator;
       if (separator) separators.add(separator);
     }

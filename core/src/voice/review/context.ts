@@ -4,6 +4,7 @@ import { isUnpricedMaterial, type Phrase, type Span } from '../phrase';
 import type { Term } from '../vocabulary/types';
 import {
   consistsOf,
+  containsMatch,
   containsTerm,
   endsWithTerm,
   getGapBefore,
@@ -11,11 +12,13 @@ import {
   getTail,
   isSentenceEnd,
   startsWithTerm,
+  trimStart,
 } from './spans';
 
 /** Words that may stand between a term and the phrase it governs: "non ho usato le 3 prese". */
 const TRANSPARENT_TERMS: Term[] = ['functionWord', 'filler', 'workVerb', 'day', 'link'];
 const KEYWORD_TERMS: Term[] = ['rate', 'discount', 'markup'];
+const WORK_TERMS: Term[] = ['speaker', 'labour', 'labourKind', 'workVerb', 'serviceVerb'];
 const NOT_HOURLY_TERMS: Term[] = ['notRateAfter', 'total'];
 
 function isGovernedBy(cursor: Cursor, before: Span, term: Term): boolean {
@@ -47,12 +50,21 @@ function isQualified(cursor: Cursor, before: Span, after: Span): boolean {
   );
 }
 
+/** Whether `clause` has a subject of its own, and no word for work: "the boiler runs for". */
+function isOtherTopic(cursor: Cursor, clause: Span): boolean {
+  return (
+    !consistsOf(cursor, clause, TRANSPARENT_TERMS) &&
+    !containsMatch(cursor, clause, () => cursor.isAtAny(WORK_TERMS))
+  );
+}
+
 /** "call back in about 2 hours", "lasciare asciugare per 4 ore", "24 ore di garanzia". */
 function isOtherDuration(cursor: Cursor, before: Span, after: Span): boolean {
   const isApproximate = endsWithTerm(cursor, before, 'approximately');
   const lead = { start: before.start, end: isApproximate ? before.end - 1 : before.end };
   return (
     (endsWithTerm(cursor, lead, 'timePreposition') && !endsWithTerm(cursor, lead, 'completedIn')) ||
+    (endsWithTerm(cursor, lead, 'durationPreposition') && isOtherTopic(cursor, lead)) ||
     isGovernedBy(cursor, before, 'notLabourBefore') ||
     startsWithTerm(cursor, after, 'notLabourAfter')
   );
@@ -72,6 +84,18 @@ function isNotHourly(cursor: Cursor, after: Span): boolean {
   return startsWithTerm(cursor, after, 'per') && cursor.isAt('unit');
 }
 
+/** Things that a remark counts: "tested 8 circuits", "mind the 2 dogs", "2 radiators are cold". */
+function isOnlyMentioned(cursor: Cursor, before: Span, after: Span): boolean {
+  const continuesClause =
+    endsWithTerm(cursor, before, 'functionWord') ||
+    (endsWithTerm(cursor, before, 'remark') && !endsWithTerm(cursor, before, 'filler'));
+  return (
+    isGovernedBy(cursor, before, 'serviceVerb') ||
+    (continuesClause && isOtherTopic(cursor, before)) ||
+    startsWithTerm(cursor, trimStart(cursor, after, ['functionWord']), 'predicate')
+  );
+}
+
 function hasOtherMeaning(cursor: Cursor, phrase: Phrase, before: Span, after: Span): boolean {
   switch (phrase.kind) {
     case 'labour':
@@ -85,7 +109,7 @@ function hasOtherMeaning(cursor: Cursor, phrase: Phrase, before: Span, after: Sp
     case 'discount':
       return startsWithTerm(cursor, after, 'onPart') || startsWithTerm(cursor, after, 'each');
     case 'material':
-      if (isUnpricedMaterial(phrase) && isGovernedBy(cursor, before, 'serviceVerb')) return true;
+      if (isUnpricedMaterial(phrase) && isOnlyMentioned(cursor, before, after)) return true;
       return endsWithTerm(cursor, before, 'sizePrefix') && !endsWithTerm(cursor, before, 'filler');
     default:
       return false;

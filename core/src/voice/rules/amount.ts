@@ -1,7 +1,7 @@
 import type { Cursor } from '../cursor';
 import { parseSpokenNumber, type SpokenNumber } from '../numbers/spokenNumber';
 import { readTrailingFraction } from './count';
-import { isAtCountedWord, isAtCurrencyPrefix, isAtMeasure } from './lookahead';
+import { isAtCountedWord, isAtCurrencyPrefix, isAtMeasure, isAtNoun } from './lookahead';
 import { readMaterialName } from './materialName';
 
 const MAX_LINK_WORDS = 3;
@@ -25,6 +25,12 @@ export function acceptPricedName(cursor: Cursor): boolean {
   return cursor.isAt('currency') || cursor.number !== undefined;
 }
 
+/** In "rate forty two sockets" the "two" could count the sockets; in "forty-two" it cannot. */
+function endsWithSeparateWord(cursor: Cursor, start: number): boolean {
+  const end = cursor.index;
+  return end - start > 1 && !cursor.getText({ start: end - 2, end }).includes('-');
+}
+
 /**
  * A number with no unit of its own. Its last word is left for the next phrase if that needs one:
  * "rate forty two hours" is a rate of 40 and two hours.
@@ -38,6 +44,8 @@ export function readBareNumber(cursor: Cursor): SpokenNumber | undefined {
     number = parseSpokenNumber(cursor.tokens.slice(start, number.end - 1), 0);
     if (!number) return undefined;
     cursor.moveTo(start + number.end);
+  } else if (isAtNoun(cursor) && endsWithSeparateWord(cursor, start)) {
+    return undefined;
   }
   return number.decimalCount > 2 || isAtMeasure(cursor) ? undefined : number;
 }

@@ -9,6 +9,7 @@ const MEASURE_TERMS: Term[] = ['hour', 'minute', 'unit', 'percent', 'cent', 'cal
 const NAME_END_TERMS: Term[] = [
   'and',
   'remark',
+  'predicate',
   'workVerb',
   'serviceVerb',
   'day',

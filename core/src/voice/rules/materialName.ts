@@ -30,8 +30,17 @@ function acceptLeadingSize(cursor: Cursor, acceptsAnyNumber: boolean): boolean {
   return acceptsAnyNumber || (hasUnit && cursor.isAtAny(['package', 'packageOrItem']));
 }
 
+/** The 4,50 of "prese x 4,50", but not the 1,20 of "pannello 2 x 1,20". */
+function isAtMultipliedPrice({ tokens, index, number }: Cursor): boolean {
+  const followsSign = matchTerm(tokens, index - 1, 'timesSign') !== undefined;
+  const followsDimension =
+    /\d/.test(tokens[index - 2]?.key ?? '') || matchTerm(tokens, index - 2, 'unit');
+  return number?.decimalCount === 2 && followsSign && !followsDimension;
+}
+
 /** A number after the noun that is neither a price nor the next quantity: "da 25 kg", "503". */
 function acceptSize(cursor: Cursor): boolean {
+  if (isAtMultipliedPrice(cursor)) return false;
   const hasPrefix = matchTerm(cursor.tokens, cursor.index - 1, 'sizePrefix') !== undefined;
   const decimalCount = cursor.number?.decimalCount ?? 0;
   skipNumeral(cursor);

@@ -1,4 +1,5 @@
-import type { Cursor } from '../cursor';
+import { normalizeSearchText } from '../../input/text';
+import { Cursor } from '../cursor';
 import { matchTerm } from '../tokenizer';
 
 /** Reads a unit of measure as its symbol. */
@@ -19,4 +20,12 @@ export function readPackage(cursor: Cursor): string | undefined {
 
 export function isPieceUnit(unit: string): boolean {
   return unit === 'pz' || unit === 'pcs';
+}
+
+/** One spelling for a typed or spoken unit: "Metri" and "mt" give "m", and pieces give "". */
+export function normalizeUnit(unit: string): string {
+  const cursor = new Cursor(unit);
+  const symbol = readUnitSymbol(cursor);
+  if (!symbol || cursor.token) return normalizeSearchText(unit);
+  return isPieceUnit(symbol) ? '' : symbol;
 }

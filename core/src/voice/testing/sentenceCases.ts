@@ -2,7 +2,7 @@
 import { parseVoiceEntry } from '../parseVoiceEntry';
 import type { VoiceDiscount, VoiceEntry } from '../types';
 
-type EntryFields = Omit<VoiceEntry, 'segments'>;
+type EntryFields = Omit<VoiceEntry, 'segments' | 'sourceTexts'>;
 type EntryPart = Partial<EntryFields>;
 
 export type SentenceCase = [text: string, ...expectedParts: EntryPart[]];
@@ -44,6 +44,6 @@ export function buildExpectedFields(parts: EntryPart[]): EntryFields {
 }
 
 export function parseFields(text: string): EntryFields {
-  const { segments, ...fields } = parseVoiceEntry(text);
+  const { segments, sourceTexts, ...fields } = parseVoiceEntry(text);
   return fields;
 }

@@ -114,6 +114,10 @@ export interface Terms {
   serviceVerb: ExpressionList;
   /** Starts a remark, and so ends a name. */
   remark: ExpressionList;
+  /** Says something about the noun before it: "2 radiators are cold". */
+  predicate: ExpressionList;
+  /** Shows that a clause is about the person who dictates it. */
+  speaker: ExpressionList;
   /** Can be counted, but is no material. */
   nonMaterial: ExpressionList;
   day: ExpressionList;
@@ -143,6 +147,8 @@ export interface Terms {
   notLabourAfter: ExpressionList;
   /** Makes the duration right after it a point in time: "in 2 hours". */
   timePreposition: ExpressionList;
+  /** Introduces how long anything lasted, work or not: "for 2 hours". */
+  durationPreposition: ExpressionList;
   notRateBefore: ExpressionList;
   notRateAfter: ExpressionList;
   /** Limits the discount before it to a part of the job. */
