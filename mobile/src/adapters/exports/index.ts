@@ -1,5 +1,11 @@
-export type ExportAdapters = Record<never, never>;
+import { systemPdfPrinter, type PdfPrinter } from './pdfPrinter';
+import { systemShareSheet, type ShareSheet } from './shareSheet';
+
+export interface ExportAdapters {
+  pdfPrinter: PdfPrinter;
+  shareSheet: ShareSheet;
+}
 
 export function createExportAdapters(): ExportAdapters {
-  return {};
+  return { pdfPrinter: systemPdfPrinter, shareSheet: systemShareSheet };
 }

@@ -3,6 +3,7 @@ import { defineMessages } from '../languages';
 export const documentsMessages = defineMessages({
   en: {
     title: 'Work summary',
+    monthlyPackage: 'Work summaries',
     issuedOn: 'Issued {{date}}',
     issuedBy: 'Issued by',
     phone: 'Tel.',
@@ -31,6 +32,7 @@ export const documentsMessages = defineMessages({
   },
   it: {
     title: 'Riepilogo lavori',
+    monthlyPackage: 'Riepiloghi lavori',
     issuedOn: 'Data: {{date}}',
     issuedBy: 'Emesso da',
     phone: 'Tel.',

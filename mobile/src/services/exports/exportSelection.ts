@@ -1,0 +1,76 @@
+// Which jobs the monthly export and the client export cover: all of them, whatever their status.
+import type { LocalDatabase } from '../../repositories/LocalDatabase';
+import type { LocalJob, Table } from '../../stores/recordStore';
+import {
+  compareJobsNewestFirst,
+  groupJobsByClient,
+  groupJobsByMonth,
+} from '../../stores/selectors';
+import { compareStrings, groupByKey } from '../../utils/collections';
+import { compareByName } from '../../utils/search';
+import {
+  loadDocumentSnapshot,
+  type DocumentSnapshot,
+  type MonthRange,
+} from '../documents/documentSnapshot';
+
+export interface ClientJobs {
+  id: string;
+  /** Empty while the client's record has not arrived. */
+  name: string;
+  jobs: LocalJob[];
+}
+
+/** The clients with jobs in `month`, by name. Namesakes keep their order from month to month. */
+export function listMonthClients(
+  jobTable: Table<'job'>,
+  clientTable: Table<'client'>,
+  month: string,
+): ClientJobs[] {
+  const monthJobs = groupJobsByMonth(jobTable).get(month) ?? [];
+  return Array.from(
+    groupByKey(monthJobs, (job) => job.clientId),
+    ([id, jobs]) => ({ id, name: clientTable.get(id)?.name ?? '', jobs }),
+  ).sort((left, right) => compareByName(left, right) || compareStrings(left.id, right.id));
+}
+
+export function readMonthSnapshots(
+  database: LocalDatabase,
+  month: string,
+): Promise<DocumentSnapshot[]> {
+  return database.runTransaction((transaction) => {
+    const tables = transaction.initialTables;
+    return Promise.all(
+      listMonthClients(tables.job, tables.client, month).map((client) =>
+        loadDocumentSnapshot(transaction, {
+          clientId: client.id,
+          fromMonth: month,
+          toMonth: month,
+          jobIds: client.jobs.map((job) => job.id),
+        }),
+      ),
+    );
+  });
+}
+
+/** Newest first. */
+export function listClientJobsInRange(
+  jobTable: Table<'job'>,
+  clientId: string,
+  { fromMonth, toMonth }: MonthRange,
+): LocalJob[] {
+  return (groupJobsByClient(jobTable).get(clientId) ?? [])
+    .filter((job) => job.month >= fromMonth && job.month <= toMonth)
+    .sort(compareJobsNewestFirst);
+}
+
+/** From the month of the client's first job to that of the last; undefined without jobs. */
+export function getClientJobRange(
+  jobTable: Table<'job'>,
+  clientId: string,
+): MonthRange | undefined {
+  const months = (groupJobsByClient(jobTable).get(clientId) ?? []).map((job) => job.month).sort();
+  const [fromMonth] = months;
+  const toMonth = months.at(-1);
+  return fromMonth && toMonth ? { fromMonth, toMonth } : undefined;
+}

@@ -1,0 +1,85 @@
+import type { Attachment } from '@mastrino/core';
+import type { DocumentLocale } from '../documents/documentLocale';
+import type { DocumentSnapshot } from '../documents/documentSnapshot';
+import type { JobDetails } from '../jobs/jobDetails';
+import { createNameAllocator, formatPeriodSegment, sanitizeSegment } from './fileNames';
+
+export const ATTACHMENTS_DIRECTORY = 'attachments/';
+
+export interface PackagedAttachment {
+  attachment: Attachment;
+  job: JobDetails;
+  fileName: string;
+}
+
+/** One client's files in a package. */
+export interface ClientLayout {
+  snapshot: DocumentSnapshot;
+  /** Empty for the package's root; otherwise ends in "/". */
+  directory: string;
+  /** The name of the PDF and of the workbook, without the extension. */
+  documentStem: string;
+  attachments: PackagedAttachment[];
+}
+
+function getClientSegment({ client }: DocumentSnapshot, { t }: DocumentLocale): string {
+  return sanitizeSegment(client.name ?? '') || t('common.client');
+}
+
+/** "Work summary - Bar Centrale - 2027-01" */
+export function getDocumentStem(
+  snapshot: DocumentSnapshot,
+  locale: DocumentLocale,
+  clientSegment = getClientSegment(snapshot, locale),
+): string {
+  return `${locale.t('documents.title')} - ${clientSegment} - ${formatPeriodSegment(snapshot.period)}`;
+}
+
+/** The extension follows the content type, so the file opens whatever its name was. */
+function getAttachmentExtension({ mime }: Attachment): string {
+  const subtype = /\/(\w+)/.exec(mime)?.[1] ?? 'bin';
+  return subtype === 'jpeg' ? '.jpg' : `.${subtype}`;
+}
+
+/** Names each file "2027-01-08 Counter sockets - photo.jpg". */
+function listAttachments({ jobs }: DocumentSnapshot, { t }: DocumentLocale): PackagedAttachment[] {
+  const allocateName = createNameAllocator();
+  return jobs.flatMap((job) => {
+    const jobSegment = `${job.date} ${sanitizeSegment(job.title) || t('common.untitledJob')}`;
+    return job.attachments.map((attachment) => {
+      const name = sanitizeSegment(attachment.fileName.replace(/\.[a-z][a-z\d]{1,3}$/i, ''));
+      const stem = name ? `${jobSegment} - ${name}` : jobSegment;
+      return { attachment, job, fileName: allocateName(stem, getAttachmentExtension(attachment)) };
+    });
+  });
+}
+
+/** One client's files, at the package's root. */
+export function planClientPackage(
+  snapshot: DocumentSnapshot,
+  locale: DocumentLocale,
+): ClientLayout {
+  return {
+    snapshot,
+    directory: '',
+    documentStem: getDocumentStem(snapshot, locale),
+    attachments: listAttachments(snapshot, locale),
+  };
+}
+
+/** A directory per client. */
+export function planMonthlyPackage(
+  snapshots: readonly DocumentSnapshot[],
+  locale: DocumentLocale,
+): ClientLayout[] {
+  const allocateName = createNameAllocator();
+  return snapshots.map((snapshot) => {
+    const clientSegment = allocateName(getClientSegment(snapshot, locale));
+    return {
+      snapshot,
+      directory: `${clientSegment}/`,
+      documentStem: getDocumentStem(snapshot, locale, clientSegment),
+      attachments: listAttachments(snapshot, locale),
+    };
+  });
+}
