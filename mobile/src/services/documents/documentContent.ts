@@ -62,7 +62,7 @@ function pickBillingDetails(details: BillingDetails): BillingDetails {
   return { name, address, vatNumber, taxCode, recipientCode, certifiedEmail, phone };
 }
 
-function buildDocumentJob(job: JobDetails): DocumentJob {
+export function buildDocumentJob(job: JobDetails): DocumentJob {
   const { isDiscountCapped, ...totals } = calculateJobTotals(job);
   const appliedPct = isDiscountCapped ? 100 : job.discountValue;
   return {

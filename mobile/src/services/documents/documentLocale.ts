@@ -44,7 +44,7 @@ export function getJobTitle(job: { title: string }, { t }: DocumentLocale): stri
 
 export function describeDiscount(
   { discountPct }: DocumentJob,
-  { t, formatters }: DocumentLocale,
+  { t, formatters }: Pick<DocumentLocale, 't' | 'formatters'>,
 ): string {
   const label = t('common.discount');
   return discountPct === undefined ? label : `${label} ${formatters.formatPercent(discountPct)}`;
