@@ -1,0 +1,42 @@
+import { sumJobTotals, type Job, type Summary } from '@mastrino/core';
+import { sha256 } from '@noble/hashes/sha2';
+import { bytesToHex } from '@noble/hashes/utils';
+import { xor } from 'es-toolkit/array';
+import { buildDocumentContent } from '../documents/documentContent';
+import type { DocumentSnapshot } from '../documents/documentSnapshot';
+
+/** Omits the billing details: a new address must not mark every old summary as changed. */
+export function hashSentContent(snapshot: DocumentSnapshot): string {
+  const { currency, jobs } = buildDocumentContent(snapshot);
+  return bytesToHex(sha256(JSON.stringify({ currency, jobs })));
+}
+
+/** Compares the job ids and the total with the last share. Needs no lines, so lists can afford it. */
+export function matchesSentTotal(summary: Summary, jobs: readonly Job[]): boolean {
+  const wasSent = summary.status === 'archived' || summary.lastSharedAt !== undefined;
+  const jobIds = jobs.map((job) => job.id);
+  return (
+    wasSent &&
+    xor(jobIds, summary.sentJobIds ?? summary.jobIds).length === 0 &&
+    sumJobTotals(jobs).total === summary.grandTotalCents
+  );
+}
+
+/** Without `sentContentHash`, the job ids and the total alone decide. */
+export function matchesSentContent(summary: Summary, snapshot: DocumentSnapshot): boolean {
+  if (!matchesSentTotal(summary, snapshot.jobs)) return false;
+  const { sentContentHash } = summary;
+  return sentContentHash === undefined || sentContentHash === hashSentContent(snapshot);
+}
+
+/** An archived summary has changed if its content differs or one of its jobs was reopened. */
+export function hasChangedSinceSent(
+  summary: Summary,
+  jobs: readonly Job[],
+  isContentAsSent: boolean,
+): boolean {
+  return (
+    summary.status === 'archived' &&
+    (!isContentAsSent || jobs.some((job) => job.status !== 'archived'))
+  );
+}

@@ -1,0 +1,61 @@
+import { sumJobTotals, type Job } from '@mastrino/core';
+import type { LocalDatabase } from '../../repositories/LocalDatabase';
+import { editRecord } from '../../repositories/recordRepository';
+import { UserError } from '../../utils/UserError';
+import type { DocumentSnapshot } from '../documents/documentSnapshot';
+import { findBillingConflicts } from './billingConflicts';
+import { hashSentContent } from './sentContent';
+import { getSummary, readSummaryDetails } from './summaryDetails';
+import { archiveSentSummary } from './summaryLifecycle';
+
+export interface PreparedShare {
+  summaryId: string;
+  snapshot: DocumentSnapshot;
+  /** Sharing an archived summary again sends a copy, and changes no record. */
+  isArchived: boolean;
+  /** The jobs of `snapshot` that the client has received in another summary. */
+  alreadySentJobs: Job[];
+}
+
+/** Reads what to send. Refuses a summary that is incomplete, or archived with other content. */
+export async function prepareSummaryShare(
+  database: LocalDatabase,
+  summaryId: string,
+): Promise<PreparedShare> {
+  const details = await readSummaryDetails(database, summaryId);
+  const { summary, snapshot, missingJobCount } = details;
+  if (missingJobCount > 0) throw new UserError('summaries.missingJobs', { count: missingJobCount });
+  if (details.isChangedSinceSent) throw new UserError('summaries.reopenToShare');
+  if (snapshot.jobs.length === 0) throw new UserError('summaries.noJobsTitle');
+
+  const conflicts = findBillingConflicts(database.getTables(), summary.clientId, summaryId);
+  return {
+    summaryId,
+    snapshot,
+    isArchived: summary.status === 'archived',
+    alreadySentJobs: snapshot.jobs.filter((job) => conflicts.get(job.id)?.kind === 'sent'),
+  };
+}
+
+/**
+ * Records what the client received, then archives the summary unless it changed during the share.
+ * Resolves with whether it was archived. The record is a write of its own, so it is kept either way.
+ */
+export async function completeSummaryShare(
+  database: LocalDatabase,
+  { summaryId, snapshot }: PreparedShare,
+): Promise<boolean> {
+  await database.runTransaction((transaction) =>
+    editRecord(transaction, 'summary', {
+      ...getSummary(transaction, summaryId),
+      // The share is newer than any deletion or archiving that a sync delivered meanwhile.
+      deleted: false,
+      status: 'open',
+      lastSharedAt: transaction.now,
+      grandTotalCents: sumJobTotals(snapshot.jobs).total,
+      sentJobIds: snapshot.jobs.map((job) => job.id),
+      sentContentHash: hashSentContent(snapshot),
+    }),
+  );
+  return archiveSentSummary(database, summaryId);
+}
