@@ -69,7 +69,11 @@ export function Sheet({
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
-      <SheetBackdrop {...props} onPress={() => void requestClose()} />
+      <SheetBackdrop
+        {...props}
+        // iOS's number pad has no key that closes it.
+        onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : void requestClose())}
+      />
     ),
     [requestClose],
   );

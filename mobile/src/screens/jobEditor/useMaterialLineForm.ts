@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { parseQuantity, type PriceListItem } from '@mastrino/core';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { getParsedValue } from '../../forms/fields';
 import { createMaterialLineFormSchema } from '../../forms/materialLineForm';
@@ -23,6 +23,7 @@ export function useMaterialLineForm({ line, onConfirm }: LineSheetProps<Material
   const { createId } = useAdapters();
   const { defaultMarkupPct } = useSettings();
   const priceList = useTable('priceListItem');
+  const [newItemId] = useState(createId);
   const schema = useMemo(() => createMaterialLineFormSchema(formatters.decimalMark), [formatters]);
   const form = useForm({
     resolver: zodResolver(schema),
@@ -60,7 +61,7 @@ export function useMaterialLineForm({ line, onConfirm }: LineSheetProps<Material
     form.handleSubmit(async ({ shouldSaveToPriceList, qty, ...material }) => {
       let priceListItemId = listedItem?.id;
       if (shouldSaveToPriceList) {
-        priceListItemId ??= createId();
+        priceListItemId ??= newItemId;
         await savePriceListItem(database, priceListItemId, { edited: material });
       }
       onConfirm({ ...material, qty, priceListItemId });

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { PriceListItem } from '@mastrino/core';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { confirmDeletion } from '../../components/ConfirmationDialog';
@@ -29,6 +30,7 @@ export function usePriceListItemForm({ item, initialName, onClose }: PriceListIt
   const { database } = useAccount();
   const { createId } = useAdapters();
   const { defaultMarkupPct } = useSettings();
+  const [itemId] = useState(() => item?.id ?? createId());
   const form = useForm({
     resolver: zodResolver(priceListItemFormSchema),
     defaultValues: createPriceListItemFormValues(
@@ -39,7 +41,7 @@ export function usePriceListItemForm({ item, initialName, onClose }: PriceListIt
 
   const submit = useAsyncAction(() =>
     form.handleSubmit(async (fields) => {
-      await savePriceListItem(database, item?.id ?? createId(), {
+      await savePriceListItem(database, itemId, {
         baseline: item,
         edited: { ...item, ...fields },
       });
