@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../src/screens/root/NotFoundScreen';
+export { ClientExportScreen as default } from '../../../src/screens/exports/ClientExportScreen';

@@ -3,7 +3,8 @@ import { PDF_FONT_FAMILIES } from '../../services/documents/pdfStyles';
 import { FONT_ASSETS, FONT_FAMILIES } from '../../theme/fonts';
 
 const PDF_FONTS = [
-  { family: PDF_FONT_FAMILIES.display, weight: 400, assetId: FONT_ASSETS[FONT_FAMILIES.display] },
+  // Declared bold, so that a letter it lacks, such as Ș, falls back to an equally heavy one.
+  { family: PDF_FONT_FAMILIES.display, weight: 700, assetId: FONT_ASSETS[FONT_FAMILIES.display] },
   { family: PDF_FONT_FAMILIES.body, weight: 400, assetId: FONT_ASSETS[FONT_FAMILIES.regular] },
   { family: PDF_FONT_FAMILIES.body, weight: 700, assetId: FONT_ASSETS[FONT_FAMILIES.bold] },
 ];

@@ -4,6 +4,7 @@ export const exportsMessages = defineMessages({
   en: {
     fromMonth: 'First month',
     toMonth: 'Last month',
+    allJobs: 'All jobs',
     exportZip: 'Export ZIP',
     pdfOnly: 'PDF only',
     excelOnly: 'Excel only',
@@ -17,6 +18,7 @@ export const exportsMessages = defineMessages({
     emptyRange: 'No jobs in these months',
     emptyRangeHint: 'There is nothing to export. Choose other months.',
     noBusinessName: 'Your business name is not on the PDF yet.',
+    restoreIncomplete: 'Your data is still arriving from the cloud, so some jobs may be missing.',
     stage: {
       downloading: 'Downloading attachments',
       writingDocuments: 'Preparing documents',
@@ -39,6 +41,7 @@ export const exportsMessages = defineMessages({
   it: {
     fromMonth: 'Dal mese',
     toMonth: 'Al mese',
+    allJobs: 'Tutti',
     exportZip: 'Esporta ZIP',
     pdfOnly: 'Solo PDF',
     excelOnly: 'Solo Excel',
@@ -52,6 +55,8 @@ export const exportsMessages = defineMessages({
     emptyRange: 'Nessun lavoro in questi mesi',
     emptyRangeHint: 'Non c’è niente da esportare. Scegli altri mesi.',
     noBusinessName: 'Nel PDF manca ancora il nome della tua attività.',
+    restoreIncomplete:
+      'I tuoi dati stanno ancora arrivando dal cloud: qualche lavoro potrebbe mancare.',
     stage: {
       downloading: 'Scarico gli allegati',
       writingDocuments: 'Preparo i documenti',

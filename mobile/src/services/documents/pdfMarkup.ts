@@ -60,7 +60,7 @@ function renderClientPanel(content: DocumentContent, locale: DocumentLocale): Ma
     </div>
     <div class="end">
       <p class="caption">${t('common.total')}</p>
-      <p class="display">${formatters.formatMoney(totals.total)}</p>
+      <p class="display money">${formatters.formatMoney(totals.total)}</p>
       <p class="detail">
         ${t('common.jobCount', { count: jobs.length })}
         ${labourMinutes > 0 && `· ${formatters.formatDuration(labourMinutes)}`}

@@ -34,7 +34,7 @@ body {
   color: ${COLORS.onSurface};
   overflow-wrap: anywhere;
 }
-h1, h2, .display { font-family: ${DISPLAY_FONTS}; font-weight: 400; line-height: 1.25; }
+h1, h2, .display { font-family: ${DISPLAY_FONTS}; font-weight: 700; line-height: 1.25; }
 .detail { font-size: 9pt; color: ${COLORS.onSurfaceVariant}; }
 .multiline { white-space: pre-wrap; }
 .field { display: inline-block; margin-right: 10pt; }
@@ -77,12 +77,12 @@ table { width: 100%; border-collapse: collapse; }
 th, td { text-align: right; vertical-align: baseline; }
 th:first-child, td:first-child { text-align: left; }
 th + th, td + td { padding-left: 10pt; }
-.money { white-space: nowrap; }
+.money { white-space: nowrap; font-kerning: none; }
 .job table { margin-top: 4pt; }
 .job thead { break-after: avoid; }
 .job th, .job td { padding-top: 4pt; padding-bottom: 4pt; }
 .job th { border-bottom: 0.75pt solid ${COLORS.outlineVariant}; white-space: nowrap; }
-.job th + th { width: 17%; }
+.job th + th, .job .money { width: 17%; }
 .line td { border-bottom: 0.75pt solid ${COLORS.card}; }
 .job-totals { break-before: avoid; }
 .job .job-totals td { padding-bottom: 0; text-align: right; }
@@ -91,6 +91,7 @@ th + th, td + td { padding-left: 10pt; }
 .closing { align-items: flex-end; padding-top: 24pt; }
 .closing > .detail { max-width: 170pt; padding-bottom: 14pt; }
 .closing .panel { flex: none; min-width: 51%; }
+.closing .money { padding-left: 20pt; }
 .closing td { padding-bottom: 4pt; }
 .grand-total td {
   padding-top: 7pt;

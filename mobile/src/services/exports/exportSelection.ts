@@ -6,6 +6,7 @@ import {
   groupJobsByClient,
   groupJobsByMonth,
 } from '../../stores/selectors';
+import { getCurrentMonth } from '../../utils/calendar';
 import { compareStrings, groupByKey } from '../../utils/collections';
 import { compareByName } from '../../utils/search';
 import {
@@ -64,13 +65,16 @@ export function listClientJobsInRange(
     .sort(compareJobsNewestFirst);
 }
 
-/** From the month of the client's first job to that of the last; undefined without jobs. */
-export function getClientJobRange(
-  jobTable: Table<'job'>,
-  clientId: string,
-): MonthRange | undefined {
+/** The month and the year of the client's latest job, and the span of all the client's jobs. */
+export function getClientRangePresets(jobTable: Table<'job'>, clientId: string) {
   const months = (groupJobsByClient(jobTable).get(clientId) ?? []).map((job) => job.month).sort();
-  const [fromMonth] = months;
-  const toMonth = months.at(-1);
-  return fromMonth && toMonth ? { fromMonth, toMonth } : undefined;
+  const toMonth = months.at(-1) ?? getCurrentMonth();
+  const year = toMonth.slice(0, 4);
+  return {
+    month: { fromMonth: toMonth, toMonth },
+    year: { fromMonth: `${year}-01`, toMonth: `${year}-12` },
+    all: { fromMonth: months[0] ?? toMonth, toMonth },
+  } satisfies Record<string, MonthRange>;
 }
+
+export type RangePreset = keyof ReturnType<typeof getClientRangePresets>;

@@ -1,0 +1,99 @@
+import { sumJobTotals } from '@mastrino/core';
+import { useLocalSearchParams } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Sheet from 'lucide-react-native/icons/sheet';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { Card } from '../../components/Card';
+import { ClientHeading } from '../../components/ClientHeading';
+import { EmptyState } from '../../components/EmptyState';
+import { JobRow } from '../../components/JobRow';
+import { MonthRangeFields } from '../../components/MonthRangeFields';
+import { Screen } from '../../components/Screen';
+import { SectionedList } from '../../components/SectionedList';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { TotalsFigures } from '../../components/TotalsFigures';
+import { useFormatters } from '../../hooks/useFormatters';
+import { SPACING } from '../../theme';
+import { NotFoundScreen } from '../root/NotFoundScreen';
+import { ExportBar } from './ExportBar';
+import { ExportNotices } from './ExportNotices';
+import { ExportProgressDialog } from './ExportProgressDialog';
+import { useClientExport } from './useClientExport';
+import { useJobCountsText } from './useJobCountsText';
+
+const DOCUMENT_ACTIONS = [
+  { format: 'pdf', icon: FileText },
+  { format: 'excel', icon: Sheet },
+] as const;
+
+export function ClientExportScreen() {
+  const { t } = useTranslation();
+  const { formatShortMonth } = useFormatters();
+  const describeJobCounts = useJobCountsText();
+  const { clientId } = useLocalSearchParams<{ clientId: string }>();
+  const clientExport = useClientExport(clientId);
+  const { client, jobs, latestMonth, startExport } = clientExport;
+  if (!client) return <NotFoundScreen />;
+  const latestYear = latestMonth.slice(0, 4);
+
+  return (
+    <Screen title={t('clients.export')}>
+      <SectionedList
+        sections={clientExport.sections}
+        renderItem={(job) => <JobRow job={job} />}
+        header={
+          <>
+            <Card style={styles.card}>
+              <ClientHeading name={client.name} subtitle={describeJobCounts(jobs)} />
+              <TotalsFigures totals={sumJobTotals(jobs)} testID="export-total" />
+            </Card>
+            <SegmentedControl
+              options={[
+                { value: 'month', label: `${formatShortMonth(latestMonth)} ${latestYear}` },
+                { value: 'year', label: latestYear },
+                { value: 'all', label: t('exports.allJobs') },
+              ]}
+              value={clientExport.preset}
+              onChange={clientExport.selectPreset}
+            />
+            <MonthRangeFields range={clientExport.range} onChange={clientExport.selectRange} />
+            <ExportNotices />
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon={FolderOpen}
+            title={t('exports.emptyRange')}
+            message={t('exports.emptyRangeHint')}
+          />
+        }
+      />
+      {jobs.length > 0 && (
+        <ExportBar hint={t('exports.clientPackageHint')} onExportZip={() => startExport('zip')}>
+          <View style={styles.actions}>
+            {DOCUMENT_ACTIONS.map(({ format, icon }) => (
+              <ActionButton
+                key={format}
+                variant="tonal"
+                icon={icon}
+                label={t(`exports.${format}Only`)}
+                onPress={() => startExport(format)}
+                style={styles.action}
+              />
+            ))}
+          </View>
+        </ExportBar>
+      )}
+      <ExportProgressDialog activeExport={clientExport.activeExport} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+  actions: { flexDirection: 'row', gap: SPACING.sm },
+  action: { flex: 1 },
+});
