@@ -34,7 +34,9 @@ it('acceptance check 12: a second device restores clients, jobs, the price list 
 it('a job made offline goes from "Pending 1 change" to Synced when the network returns', async () => {
   const phone = await environment.openPhone(await environment.createAccount([CLIENT_CHANGE]));
   await phone.setAirplaneMode(true);
-  await phone.tapElements('New job', 'Choose…', 'Bar Centrale', '+1 h', 'Save', 'Cloud');
+  await phone.tapElements('New job', 'Choose…', 'Bar Centrale', '+1 h');
+  await phone.fillFields({ Rate: '40' });
+  await phone.tapElements('Save', 'Cloud');
   await phone.expectVisible('Pending 1 change');
   await phone.setAirplaneMode(false);
   await phone.expectVisible('Synced');

@@ -29,10 +29,10 @@ export function groupByInitial<Item extends { name: string }>(
 }
 
 /** `jobs` must be sorted by date. */
-export function groupByMonth(
-  jobs: readonly LocalJob[],
+export function groupByMonth<Item extends LocalJob>(
+  jobs: readonly Item[],
   formatters: Formatters,
-): ListSection<LocalJob>[] {
+): ListSection<Item>[] {
   return Array.from(
     groupByKey(jobs, (job) => job.month),
     ([month, items]) => ({

@@ -6,6 +6,7 @@ import {
   startEntitlementService,
   type EntitlementService,
 } from '../entitlement/entitlementService';
+import { deleteAllExports, deleteExpiredExports } from '../exports/exportStaging';
 import { runSync } from '../sync/runSync';
 import { SyncScheduler } from '../sync/SyncScheduler';
 
@@ -54,9 +55,14 @@ export async function openAccount(adapters: Adapters, session: Session): Promise
       await Promise.all([sync.stop(), attachments.stop()]);
     },
     async eraseLocalData() {
-      await Promise.all([storage.clear(), attachments.deleteAllFiles()]);
+      await Promise.all([
+        storage.clear(),
+        attachments.deleteAllFiles(),
+        deleteAllExports(adapters.cacheFiles),
+      ]);
     },
   };
   sync.start();
+  void deleteExpiredExports(adapters.cacheFiles);
   return account;
 }
