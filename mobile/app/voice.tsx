@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../src/screens/root/NotFoundScreen';
+export { VoiceScreen as default } from '../src/screens/voice/VoiceScreen';

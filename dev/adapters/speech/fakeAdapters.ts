@@ -1,5 +1,6 @@
 import type { SpeechAdapters } from '@mastrino/mobile/src/adapters/speech';
+import { FakeSpeechRecognizer } from './FakeSpeechRecognizer';
 
 export function createFakeSpeechAdapters() {
-  return {} satisfies SpeechAdapters;
+  return { speechRecognizer: new FakeSpeechRecognizer() } satisfies SpeechAdapters;
 }

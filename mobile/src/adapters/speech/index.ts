@@ -1,5 +1,10 @@
-export type SpeechAdapters = Record<never, never>;
+import { onDeviceRecognizer } from './onDeviceRecognizer';
+import type { SpeechRecognizer } from './speechRecognizer';
+
+export interface SpeechAdapters {
+  speechRecognizer: SpeechRecognizer;
+}
 
 export function createSpeechAdapters(): SpeechAdapters {
-  return {};
+  return { speechRecognizer: onDeviceRecognizer };
 }

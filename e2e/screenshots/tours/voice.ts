@@ -1,0 +1,34 @@
+import type { SpeechMode } from '@mastrino/dev/adapters/speech/FakeSpeechRecognizer';
+import type { TourContext } from '../tour';
+
+export async function runTour({ phone, t, signIn, captureScreen }: TourContext): Promise<void> {
+  const typeText = (text: string) => phone.fillFields({ [t('voice.textLabel')]: text });
+  const startListening = (mode: SpeechMode) =>
+    phone.tapElements('Preview panel', mode, 'Preview panel', t('voice.startListening'));
+  const scrollTo = (text: string) => phone.findElement(text).scrollIntoViewIfNeeded();
+
+  await signIn();
+  await phone.tapElements(t('common.newJob'), t('voice.button'));
+  await captureScreen('empty');
+  for (const mode of ['denied', 'unavailable', 'silent'] as const) {
+    await startListening(mode);
+    await captureScreen(mode);
+  }
+  await startListening('speaks');
+  await phone.expectVisible(/Monday$|lunedì$/);
+  await captureScreen('listening');
+  await phone.tapElements(t('voice.apply'));
+  await captureScreen('applied');
+
+  await phone.tapElements(t('voice.button'));
+  await typeText('rate 45, 5 m cable, 2 junction boxes, sconto 10');
+  await captureScreen('questions');
+  await phone.tapElements('Cable 3G2.5', '10%');
+  await captureScreen('answered');
+  await typeText('30 ore, 45 minuti a 50 euro, 3 prese a 4,50 ricarico 600, sconto 500 euro');
+  await phone.tapElements(t('voice.add', { subject: '45 min' }));
+  await scrollTo(t('voice.skipped'));
+  await captureScreen('flagged');
+  await phone.tapElements(t('common.back'));
+  await captureScreen('discard-dialog');
+}

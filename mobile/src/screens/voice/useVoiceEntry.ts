@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import { useCallback, useState } from 'react';
+import type { JobForm } from '../../forms/jobForm';
+import { setFieldValue } from '../../forms/setFieldValue';
+import { useAdapters } from '../../hooks/useAdapters';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSettings, useTable } from '../../hooks/useTables';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { VOICE_FIELD_NAMES } from '../../services/voice/voiceChange';
+import {
+  createVoiceDraft,
+  updateDraftChoice,
+  updateDraftText,
+  type VoiceChoice,
+} from '../../services/voice/voiceDraft';
+import { buildVoicePreview } from '../../services/voice/voicePreview';
+import { listPriceListItemsByName } from '../../stores/selectors';
+
+export type VoiceEntryController = ReturnType<typeof useVoiceEntry>;
+
+export function useVoiceEntry(form: JobForm) {
+  const { createId } = useAdapters();
+  const formatters = useFormatters();
+  const { defaultMarkupPct } = useSettings();
+  const priceList = listPriceListItemsByName(useTable('priceListItem'));
+  // The editor is covered by this screen, so its values cannot change.
+  const [originalValues] = useState(() => form.getValues());
+  const [draft, setDraft] = useState(createVoiceDraft);
+  const allowLeaving = useUnsavedChangesGuard(draft.text.trim() !== '');
+  const preview = buildVoicePreview(draft, {
+    values: originalValues,
+    priceList,
+    defaultMarkupPct,
+    formatters,
+  });
+
+  const setText = useCallback(
+    (text: string) => setDraft((current) => updateDraftText(current, text, createId)),
+    [createId],
+  );
+
+  function setChoice(changeId: string, choice: VoiceChoice) {
+    setDraft((current) => updateDraftChoice(current, changeId, choice));
+  }
+
+  function leaveScreen() {
+    allowLeaving();
+    router.back();
+  }
+
+  function applyChanges() {
+    for (const name of VOICE_FIELD_NAMES) {
+      const value = preview.values[name];
+      if (value !== originalValues[name]) setFieldValue(form, name, value);
+    }
+    leaveScreen();
+  }
+
+  return { draft, originalValues, preview, setText, setChoice, applyChanges, leaveScreen };
+}
