@@ -1,4 +1,5 @@
 import type { BillingDetails } from '@mastrino/core';
+import { compact } from 'es-toolkit/array';
 import type { Workbook } from 'exceljs';
 import type { DocumentContent, DocumentJob } from './documentContent';
 import {
@@ -53,14 +54,17 @@ function buildJobCells(job: DocumentJob, jobIndex: number, locale: DocumentLocal
   };
 }
 
-function describeParty(label: string, details: BillingDetails, locale: DocumentLocale): string[] {
-  const fields = groupBillingFields(details, locale).flat();
-  const parts = [
+/** The lines of a billing block, which ends in an empty one; none if no field is filled. */
+function describeParty(heading: string, details: BillingDetails, locale: DocumentLocale): string[] {
+  const lines = [
     details.name,
     details.address?.replace(/\s*\n\s*/g, ', '),
-    ...fields.map((field) => `${field.label} ${field.value}`),
-  ].filter(Boolean);
-  return parts.length === 0 ? [] : [`${label}: ${parts.join(' · ')}`];
+    ...groupBillingFields(details, locale).map((fields) =>
+      fields.map(({ label, value }) => `${label} ${value}`).join(' · '),
+    ),
+  ];
+  const [firstLine, ...otherLines] = compact(lines);
+  return firstLine ? [`${heading}: ${firstLine}`, ...otherLines, ''] : [];
 }
 
 function addJobsSheet(workbook: Workbook, content: DocumentContent, locale: DocumentLocale): void {
@@ -93,10 +97,9 @@ function addJobsSheet(workbook: Workbook, content: DocumentContent, locale: Docu
     totalRow: { title: t('documents.grandTotal'), ...buildFigures(content) },
   });
   addFootnotes(sheet, [
-    `${t('documents.title')}: ${describePeriod(content.period, formatters)}`,
     ...describeParty(t('common.client'), content.client, locale),
     ...describeParty(t('documents.issuedBy'), content.business, locale),
-    t('documents.disclaimer'),
+    `${describePeriod(content.period, formatters)}. ${t('documents.disclaimer')}`,
   ]);
 }
 

@@ -1,9 +1,12 @@
+import { sumBy } from 'es-toolkit/math';
 import type { CellValue, Style, Workbook, Worksheet } from 'exceljs';
 import { LIGHT_COLORS, type ColorRole } from '../../theme/colors';
 
 const A4_PAPER_SIZE = 9;
 /** A spreadsheet keeps such a cell as text even after the user edits it. */
 const TEXT_FORMAT = '@';
+/** In points. `max` is Excel's limit. */
+const ROW_HEIGHT = { perLine: 15, padding: 5, highlighted: 26, max: 409 };
 
 export interface TableColumn<Key extends string> {
   key: Key;
@@ -39,13 +42,18 @@ function escapeCellText(text: string): string {
   return text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
 }
 
+/** Assumes that wrapping at words leaves a tenth of each line empty. */
+function estimateLineCount(text: string, columnWidth: number): number {
+  return sumBy(text.split('\n'), (line) => Math.ceil(line.length / (columnWidth * 0.9)) || 1);
+}
+
 function createCellStyle({ numberFormat, isCentered }: TableColumn<string>): Partial<Style> {
   const edge = numberFormat ? 'right' : 'left';
   return {
     numFmt: numberFormat ?? TEXT_FORMAT,
     font: createFont('onSurface'),
     border: { bottom: { style: 'thin', color: getColor('surfaceVariant') } },
-    alignment: { horizontal: isCentered ? 'center' : edge, vertical: 'top', wrapText: true },
+    alignment: { horizontal: isCentered ? 'center' : edge, vertical: 'middle', wrapText: true },
   };
 }
 
@@ -70,23 +78,28 @@ export function addTableSheet<Key extends string>(
 
   function addRow(getValue: (column: TableColumn<Key>) => CellValue) {
     const row = sheet.addRow([]);
+    let lineCount = 1;
     for (const column of styledColumns) {
       const cell = row.getCell(column.key);
       const value = getValue(column);
       cell.value = typeof value === 'string' ? escapeCellText(value) : value;
       cell.style = column.style;
+      if (typeof value === 'string')
+        lineCount = Math.max(lineCount, estimateLineCount(value, column.width));
     }
+    // Not every viewer fits a row to its wrapped text.
+    row.height = Math.min(lineCount * ROW_HEIGHT.perLine + ROW_HEIGHT.padding, ROW_HEIGHT.max);
     return row;
   }
 
   function highlightRow(row: ReturnType<typeof addRow>, background: ColorRole, text: ColorRole) {
-    row.height = 24;
+    row.height = ROW_HEIGHT.highlighted;
     row.eachCell({ includeEmpty: true }, (cell) => {
       cell.style = {
         numFmt: cell.numFmt,
         font: createFont(text, true),
         fill: { type: 'pattern', pattern: 'solid', fgColor: getColor(background) },
-        alignment: { ...cell.alignment, vertical: 'middle' },
+        alignment: cell.alignment,
       };
     });
   }

@@ -46,7 +46,7 @@ function getEntryDate(): Date {
 }
 
 /**
- * Streams an uncompressed ZIP file to `writer`, with one input file open at a time. `afterChunk`
+ * Streams an uncompressed ZIP file to `writer`, with one input file in memory at a time. `afterChunk`
  * receives the count of input bytes read so far; its rejection stops the write.
  */
 export async function writeZip(
@@ -65,33 +65,43 @@ export async function writeZip(
 
   const outputChunks: Uint8Array[] = [];
   const whenEnded = new Promise<void>((resolve, reject) => {
+    // Without `streamFiles`, jszip holds each file until it can put the checksum in its header.
+    // Sequential readers, such as Android's ZipInputStream, refuse a stored entry that lacks it.
     zip
-      .generateInternalStream({ type: 'uint8array', compression: 'STORE', streamFiles: true })
+      .generateInternalStream({ type: 'uint8array', compression: 'STORE' })
       .on('data', (chunk) => outputChunks.push(chunk))
       .on('error', reject)
       .on('end', resolve)
       .resume();
   });
-  async function flushOutput() {
-    for (const chunk of outputChunks.splice(0)) await writer.writeChunk(chunk);
+  // Every file is held in the same buffers, so that no written file waits for the garbage collector.
+  const buffers: Uint8Array[] = [];
+  let readByteCount = 0;
+
+  async function feedFile(reader: ChunkReader, source: FileSource) {
+    for (let chunkIndex = 0; ; chunkIndex++) {
+      const chunk = await reader.readChunk(CHUNK_BYTES);
+      if (chunk.length === 0) return source.emit('end');
+      const buffer = (buffers[chunkIndex] ??= new Uint8Array(CHUNK_BYTES));
+      buffer.set(chunk);
+      source.emit('data', buffer.subarray(0, chunk.length));
+      readByteCount += chunk.length;
+      await afterChunk(readByteCount);
+    }
   }
 
-  let readByteCount = 0;
+  async function flushOutput() {
+    for (const chunk of outputChunks.splice(0)) {
+      await writer.writeChunk(chunk);
+      await afterChunk(readByteCount);
+    }
+  }
+
   for (const { source, openReader } of inputs) {
     await Promise.race([source.whenResumed, whenEnded]);
     const reader = await openReader();
-    try {
-      let chunk: Uint8Array;
-      while ((chunk = await reader.readChunk(CHUNK_BYTES)).length > 0) {
-        source.emit('data', chunk);
-        await flushOutput();
-        readByteCount += chunk.length;
-        await afterChunk(readByteCount);
-      }
-    } finally {
-      await reader.close();
-    }
-    source.emit('end');
+    await feedFile(reader, source).finally(() => reader.close());
+    await flushOutput();
   }
   await whenEnded;
   await flushOutput();
