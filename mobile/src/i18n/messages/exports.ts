@@ -4,6 +4,7 @@ export const exportsMessages = defineMessages({
   en: {
     fromMonth: 'First month',
     toMonth: 'Last month',
+    chooseMonths: 'Choose months',
     allJobs: 'All jobs',
     exportZip: 'Export ZIP',
     pdfOnly: 'PDF only',
@@ -15,6 +16,7 @@ export const exportsMessages = defineMessages({
     monthlyPackageHint: 'A PDF, an Excel file and the attachments for each client',
     emptyMonth: 'No jobs in {{month}}',
     emptyMonthHint: 'There is nothing to export. Choose another month.',
+    nothingToExport: 'There are no jobs to export yet',
     emptyRange: 'No jobs in these months',
     emptyRangeHint: 'There is nothing to export. Choose other months.',
     noBusinessName: 'Your business name is not on the PDF yet.',
@@ -41,6 +43,7 @@ export const exportsMessages = defineMessages({
   it: {
     fromMonth: 'Dal mese',
     toMonth: 'Al mese',
+    chooseMonths: 'Scegli i mesi',
     allJobs: 'Tutti',
     exportZip: 'Esporta ZIP',
     pdfOnly: 'Solo PDF',
@@ -52,6 +55,7 @@ export const exportsMessages = defineMessages({
     monthlyPackageHint: 'PDF, file Excel e allegati per ogni cliente',
     emptyMonth: '{{month}}: nessun lavoro',
     emptyMonthHint: 'Non c’è niente da esportare. Scegli un altro mese.',
+    nothingToExport: 'Non ci sono ancora lavori da esportare',
     emptyRange: 'Nessun lavoro in questi mesi',
     emptyRangeHint: 'Non c’è niente da esportare. Scegli altri mesi.',
     noBusinessName: 'Nel PDF manca ancora il nome della tua attività.',

@@ -1,10 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/ActionButton';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingButton } from '../../components/FloatingButton';
 import { IconAction } from '../../components/IconAction';
@@ -12,7 +10,7 @@ import { JobRow } from '../../components/JobRow';
 import { Screen } from '../../components/Screen';
 import { SectionedList } from '../../components/SectionedList';
 import { useOpenNewJob } from '../../hooks/useOpenNewJob';
-import { useProGuard } from '../pro/useProGuard';
+import { ClientExportButtons } from '../exports/ClientExportButtons';
 import { NotFoundScreen } from '../root/NotFoundScreen';
 import { ClientOverview } from './ClientOverview';
 import { useClientCard } from './useClientCard';
@@ -22,7 +20,6 @@ export function ClientCardScreen() {
   const { clientId } = useLocalSearchParams<{ clientId: string }>();
   const { client, jobs, sections, deleteClient } = useClientCard(clientId);
   const openNewJob = useOpenNewJob();
-  const runWithPro = useProGuard();
   if (!client) return <NotFoundScreen />;
 
   return (
@@ -46,12 +43,7 @@ export function ClientCardScreen() {
         header={
           <>
             <ClientOverview client={client} jobs={jobs} />
-            <ActionButton
-              variant="tonal"
-              icon={FolderArchive}
-              label={t('clients.export')}
-              onPress={() => runWithPro(() => router.navigate(`/clients/${clientId}/export`))}
-            />
+            <ClientExportButtons clientId={clientId} />
           </>
         }
       />

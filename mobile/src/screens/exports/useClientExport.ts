@@ -1,9 +1,7 @@
 import { useMemo, useState } from 'react';
-import { useAccount } from '../../hooks/useAccount';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTable, useTables } from '../../hooks/useTables';
-import { readDocumentSnapshot, type MonthRange } from '../../services/documents/documentSnapshot';
+import type { MonthRange } from '../../services/documents/documentSnapshot';
 import type { ExportFormat } from '../../services/exports/exportFormats';
 import {
   getClientRangePresets,
@@ -11,16 +9,13 @@ import {
   type RangePreset,
 } from '../../services/exports/exportSelection';
 import { groupByMonth } from '../../utils/sections';
-import { useProGuard } from '../pro/useProGuard';
-import { useDocumentShare } from './useDocumentShare';
+import { useClientExportAction } from './useClientExportAction';
 
 export function useClientExport(clientId: string) {
-  const { database } = useAccount();
   const formatters = useFormatters();
   const client = useTables((tables) => tables.client.get(clientId));
   const jobTable = useTable('job');
-  const runWithPro = useProGuard();
-  const { activeExport, shareDocument } = useDocumentShare();
+  const { activeExport, startExport } = useClientExportAction(clientId);
 
   const presets = useMemo(() => getClientRangePresets(jobTable, clientId), [jobTable, clientId]);
   const [{ range, preset }, setSelection] = useState<{ range: MonthRange; preset?: RangePreset }>({
@@ -33,11 +28,6 @@ export function useClientExport(clientId: string) {
   );
   const sections = useMemo(() => groupByMonth(jobs, formatters), [jobs, formatters]);
 
-  const sharing = useAsyncAction(async (format: ExportFormat) => {
-    const scope = { clientId, ...range, jobIds: jobs.map((job) => job.id) };
-    await shareDocument(await readDocumentSnapshot(database, scope), format);
-  });
-
   return {
     client,
     jobs,
@@ -48,6 +38,6 @@ export function useClientExport(clientId: string) {
     activeExport,
     selectRange: (newRange: MonthRange) => setSelection({ range: newRange }),
     selectPreset: (name: RangePreset) => setSelection({ range: presets[name], preset: name }),
-    startExport: (format: ExportFormat) => runWithPro(() => sharing.run(format)),
+    startExport: (format: ExportFormat) => startExport(format, range),
   };
 }

@@ -9,6 +9,7 @@ import {
 import { getCurrentMonth } from '../../utils/calendar';
 import { compareStrings, groupByKey } from '../../utils/collections';
 import { compareByName } from '../../utils/search';
+import { UserError } from '../../utils/UserError';
 import {
   loadDocumentSnapshot,
   type DocumentSnapshot,
@@ -78,3 +79,18 @@ export function getClientRangePresets(jobTable: Table<'job'>, clientId: string) 
 }
 
 export type RangePreset = keyof ReturnType<typeof getClientRangePresets>;
+
+/** Without `range`, it covers all the client's jobs. */
+export function readClientSnapshot(
+  database: LocalDatabase,
+  clientId: string,
+  range?: MonthRange,
+): Promise<DocumentSnapshot> {
+  return database.runTransaction((transaction) => {
+    const jobTable = transaction.initialTables.job;
+    const period = range ?? getClientRangePresets(jobTable, clientId).all;
+    const jobIds = listClientJobsInRange(jobTable, clientId, period).map((job) => job.id);
+    if (jobIds.length === 0) throw new UserError('exports.nothingToExport');
+    return loadDocumentSnapshot(transaction, { clientId, ...period, jobIds });
+  });
+}

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import FolderArchive from 'lucide-react-native/icons/folder-archive';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { SPACING } from '../../theme';
+import { ExportProgressDialog } from './ExportProgressDialog';
+import { useClientExportAction } from './useClientExportAction';
+
+/** One tap exports the package of all the client's jobs. The other button narrows it down. */
+export function ClientExportButtons({ clientId }: { clientId: string }) {
+  const { t } = useTranslation();
+  const { activeExport, startExport } = useClientExportAction(clientId);
+  return (
+    <View style={styles.row}>
+      <ActionButton
+        variant="tonal"
+        icon={FolderArchive}
+        label={t('clients.export')}
+        onPress={() => startExport('zip')}
+        style={styles.button}
+      />
+      <ActionButton
+        variant="text"
+        label={t('exports.chooseMonths')}
+        onPress={() => router.navigate(`/clients/${clientId}/export`)}
+        style={styles.button}
+      />
+      <ExportProgressDialog activeExport={activeExport} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  button: { flexGrow: 1 },
+});

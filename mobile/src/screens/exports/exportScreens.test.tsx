@@ -1,0 +1,129 @@
+import { buildAttachment, buildClient, buildJob, buildLabourEntry } from '@mastrino/core/testing';
+import { screen } from '@testing-library/react-native';
+import { advanceTime, pressElements, renderApp } from '../../testing/renderApp';
+import { listQueuedIds, type RecordsByEntity } from '../../testing/testDatabase';
+
+const RECORDS = {
+  client: [buildClient()],
+  job: [buildJob(), buildJob({ id: 'job-2', date: '2026-11-03', title: 'Boiler' })],
+  labourEntry: [
+    buildLabourEntry(),
+    buildLabourEntry({ id: 'labour-2', jobId: 'job-2', minutes: 60 }),
+  ],
+};
+
+async function openClientCard(records: RecordsByEntity = RECORDS) {
+  const app = await renderApp({ records });
+  await pressElements('Clients', 'Bar Centrale');
+  const listSharedNames = () => app.adapters.shareSheet.sharedFiles.map((file) => file.fileName);
+  return { ...app, listSharedNames };
+}
+
+async function pressAndWaitForExport(label: string): Promise<void> {
+  await pressElements(label);
+  await advanceTime(1000);
+}
+
+describe('Export client', () => {
+  it('shares the package of all the jobs with one tap', async () => {
+    const { listSharedNames } = await openClientCard();
+
+    await pressAndWaitForExport('Export client');
+
+    expect(listSharedNames()).toEqual(['Work summary - Bar Centrale - 2026-11_2027-01.zip']);
+  });
+
+  it('says so when the client has no jobs', async () => {
+    await openClientCard({ client: RECORDS.client });
+
+    await pressAndWaitForExport('Export client');
+
+    expect(screen.getByText('There are no jobs to export yet')).toBeOnTheScreen();
+  });
+
+  it('moves the first month back with the last, and prints only that range', async () => {
+    const { adapters } = await openClientCard();
+
+    await pressElements('Choose months', /^Last month/, 'Previous year', 'November 2026');
+    await pressAndWaitForExport('PDF only');
+
+    expect(screen.getByLabelText('First month: Nov 2026')).toBeOnTheScreen();
+    expect(adapters.pdfPrinter.printedMarkup[0]).toContain('Boiler');
+    expect(adapters.pdfPrinter.printedMarkup[0]).not.toContain('Counter sockets');
+  });
+
+  it('starts at the latest month, and widens to all jobs', async () => {
+    await openClientCard();
+
+    await pressElements('Choose months');
+    expect(screen.getByTestId('export-total')).toHaveTextContent('€60.00');
+    await pressElements('All jobs');
+    expect(screen.getByTestId('export-total')).toHaveTextContent('€100.00');
+  });
+
+  it('changes no record', async () => {
+    const { getAccount, listSharedNames } = await openClientCard();
+
+    await pressAndWaitForExport('Export client');
+
+    expect(listSharedNames()).toHaveLength(1);
+    expect(listQueuedIds(getAccount().database)).toEqual([]);
+  });
+
+  it('names an attachment that is not available, and waits for the answer', async () => {
+    const { listSharedNames } = await openClientCard({
+      ...RECORDS,
+      attachment: [buildAttachment()],
+    });
+
+    await pressAndWaitForExport('Export client');
+    expect(screen.getByText(/photo\.jpg \(Bar Centrale, Counter sockets/)).toBeOnTheScreen();
+    expect(listSharedNames()).toEqual([]);
+
+    await pressAndWaitForExport('Export anyway');
+    expect(listSharedNames()).toHaveLength(1);
+  });
+
+  it('can be cancelled and started again while the printer hangs', async () => {
+    const { adapters, listSharedNames } = await openClientCard();
+    jest.spyOn(adapters.pdfPrinter, 'printToFile').mockReturnValueOnce(new Promise(() => {}));
+
+    await pressAndWaitForExport('Export client');
+    await pressElements('Cancel');
+    expect(screen.queryByText('Preparing documents')).not.toBeOnTheScreen();
+
+    await pressAndWaitForExport('Export client');
+    expect(listSharedNames()).toHaveLength(1);
+  });
+
+  it('shows a failure to write the file', async () => {
+    const { adapters } = await openClientCard();
+    adapters.disk.isFull = true;
+
+    await pressAndWaitForExport('Export client');
+
+    expect(screen.getByText(/^Could not create the file/)).toBeOnTheScreen();
+  });
+});
+
+describe('Monthly export', () => {
+  it('exports the month that Home shows', async () => {
+    const { adapters } = await renderApp({ records: RECORDS });
+
+    await pressElements('Previous month', 'Previous month', 'Monthly export');
+    await pressAndWaitForExport('Export ZIP');
+
+    expect(adapters.shareSheet.sharedFiles).toMatchObject([
+      { fileName: 'Work summaries - 2026-11.zip' },
+    ]);
+  });
+
+  it('says that a month is empty, and offers no export', async () => {
+    await renderApp({ records: RECORDS });
+
+    await pressElements('Monthly export', 'Previous month');
+
+    expect(screen.getByText('No jobs in December 2026')).toBeOnTheScreen();
+    expect(screen.queryByText('Export ZIP')).not.toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,23 @@
+import { useAccount } from '../../hooks/useAccount';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import type { MonthRange } from '../../services/documents/documentSnapshot';
+import type { ExportFormat } from '../../services/exports/exportFormats';
+import { readClientSnapshot } from '../../services/exports/exportSelection';
+import { useProGuard } from '../pro/useProGuard';
+import { useDocumentShare } from './useDocumentShare';
+
+/** `startExport` covers all the client's jobs unless it is given a range. */
+export function useClientExportAction(clientId: string) {
+  const { database } = useAccount();
+  const runWithPro = useProGuard();
+  const { activeExport, shareDocument } = useDocumentShare();
+  const sharing = useAsyncAction(async (format: ExportFormat, range?: MonthRange) =>
+    shareDocument(await readClientSnapshot(database, clientId, range), format),
+  );
+
+  return {
+    activeExport,
+    startExport: (format: ExportFormat, range?: MonthRange) =>
+      runWithPro(() => sharing.run(format, range)),
+  };
+}
