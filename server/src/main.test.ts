@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { Client } from 'pg';
 import { buildClientOp, TestClient } from './testing/testClient';
 import { createEmptyDatabase, type TestDatabase } from './testing/testDatabase';
 import {
@@ -93,20 +92,15 @@ test('a push interrupted by SIGKILL stores nothing, and succeeds on retry', asyn
   const storedOp = buildClientOp({ id: 'locked' });
   await client.pushOps([storedOp]);
   // The row lock stops the push between its two records.
-  const lockHolder = new Client(database.url);
-  await lockHolder.connect();
-  await lockHolder.query("BEGIN; SELECT FROM records WHERE id = 'locked' FOR UPDATE");
+  const releaseLock = await database.acquireLock(
+    "SELECT FROM records WHERE id = 'locked' FOR UPDATE",
+  );
   const ops = [buildClientOp({ id: 'new' }), buildClientOp({ id: 'locked', updatedAt: 2000 })];
   const failedPush = expect(client.pushOps(ops)).rejects.toThrow('fetch failed');
-  await waitUntil(async () => {
-    const blockedQueries = await database.query(
-      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-    );
-    return blockedQueries.length > 0;
-  });
+  await waitUntil(database.hasBlockedQuery);
 
   await killAndRestart();
-  await lockHolder.end();
+  await releaseLock();
   await failedPush;
   expect(await client.pullRecords()).toEqual([storedOp.record]);
 

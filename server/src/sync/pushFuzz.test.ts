@@ -6,7 +6,7 @@ import { setUpServer, type TestServer } from '../testing/testServer';
 
 const PARAMETERS = {
   seed: Number(process.env.FUZZ_SEED ?? 1),
-  numRuns: Number(process.env.FUZZ_RUNS ?? 100),
+  numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 100),
 };
 
 const VALID_OPS = [

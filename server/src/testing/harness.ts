@@ -1,4 +1,6 @@
-// What the API contract suite needs. Unlike ./index.ts, it depends on Jest's globals.
+// What the API contract suite and the app's fault tests need.
+// Unlike ./index.ts, it depends on Jest's globals.
 export { DAY_MS, MINUTE_MS } from '../time';
+export * from './backup';
 export * from './testClient';
 export * from './testServer';

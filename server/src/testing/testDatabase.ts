@@ -9,6 +9,9 @@ export interface TestDatabase {
   url: string;
   /** Runs SQL on a connection of its own, and resolves to the rows. */
   query<Row extends QueryResultRow>(sql: string, values?: unknown[]): Promise<Row[]>;
+  /** Runs `sql` in a transaction that stays open. Resolves to the function that ends it. */
+  acquireLock(sql: string): Promise<() => Promise<void>>;
+  hasBlockedQuery(): Promise<boolean>;
   /** Ends every connection to the database, as a restart of PostgreSQL does. */
   terminateConnections(): Promise<void>;
   drop(): Promise<void>;
@@ -39,6 +42,17 @@ export async function createEmptyDatabase(): Promise<TestDatabase> {
   return {
     url,
     query: (sql, values) => runQuery(url, sql, values),
+    async acquireLock(sql) {
+      // `terminateConnections` ends this connection too.
+      const client = new Client(url).on('error', () => {});
+      await client.connect();
+      await client.query(`BEGIN; ${sql}`);
+      return () => client.end();
+    },
+    async hasBlockedQuery() {
+      const sql = "SELECT FROM pg_stat_activity WHERE datname = $1 AND wait_event_type = 'Lock'";
+      return (await runQuery(ADMIN_URL, sql, [name])).length > 0;
+    },
     async terminateConnections() {
       const sql = `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
                    WHERE datname = $1 AND backend_type = 'client backend'`;
