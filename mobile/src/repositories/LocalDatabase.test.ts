@@ -54,22 +54,33 @@ describe('LocalDatabase', () => {
     expect(database.getTables().job.get('job-1')?.labourMinutes).toBe(180);
   });
 
-  it('keeps each record with its queue entry when a write of several batches is interrupted', async () => {
+  describe('when a write of several batches is interrupted', () => {
     const jobIds = range(1200).map((index) => `job-${index}`);
-    const { database, storage } = await openTestDatabase({
-      job: jobIds.map((id) => buildJob({ id })),
-    });
-    failWrite(storage, 2);
-    await expect(
-      database.runTransaction((transaction) => setJobStatuses(transaction, jobIds, 'completed')),
-    ).rejects.toThrow();
 
-    const reopenedDatabase = await LocalDatabase.open(storage);
-    const changedIds = jobIds.filter(
-      (id) => reopenedDatabase.getTables().job.get(id)?.status === 'completed',
-    );
-    expect(changedIds).not.toHaveLength(0);
-    expect(listQueuedIds(reopenedDatabase)).toEqual(changedIds.sort());
+    async function interruptWrite() {
+      const { database, storage } = await openTestDatabase({
+        job: jobIds.map((id) => buildJob({ id })),
+      });
+      failWrite(storage, 2);
+      await expect(
+        database.runTransaction((transaction) => setJobStatuses(transaction, jobIds, 'completed')),
+      ).rejects.toThrow();
+      return { database, storage };
+    }
+
+    it('keeps each record with its queue entry', async () => {
+      const reopenedDatabase = await LocalDatabase.open((await interruptWrite()).storage);
+      const changedIds = jobIds.filter(
+        (id) => reopenedDatabase.getTables().job.get(id)?.status === 'completed',
+      );
+      expect(changedIds).not.toHaveLength(0);
+      expect(listQueuedIds(reopenedDatabase)).toEqual(changedIds.sort());
+    });
+
+    it('counts the stored part as an edit, which schedules a sync', async () => {
+      const { database } = await interruptWrite();
+      expect(database.store.getState().editCount).toBe(1);
+    });
   });
 
   it('reports an unreadable row, keeps it and opens the rest', async () => {

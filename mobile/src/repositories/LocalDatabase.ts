@@ -73,10 +73,9 @@ export class LocalDatabase {
     } catch (cause) {
       throw new UserError('errors.storageWrite', {}, { cause });
     } finally {
-      if (writtenRows.length > 0) this.publishRows(writtenRows);
+      // The batches before a failed one are stored, and must be shown and synced.
+      if (writtenRows.length > 0) this.publishRows(writtenRows, transaction.hasEdits);
     }
-    if (transaction.hasEdits)
-      this.store.setState(({ editCount }) => ({ editCount: editCount + 1 }));
   }
 
   private async loadRows(addresses: RowAddress[]): Promise<StoredRow[]> {
@@ -101,7 +100,7 @@ export class LocalDatabase {
     return linesByJobId;
   }
 
-  private publishRows(rows: StoredRow[]): void {
+  private publishRows(rows: StoredRow[], hasEdits = false): void {
     const tables: Record<string, ReadonlyMap<string, unknown>> = { ...this.getTables() };
     for (const [tableName, tableRows] of groupByKey(rows, (row) => row.table)) {
       if (tableName === 'jobLines') continue;
@@ -112,6 +111,9 @@ export class LocalDatabase {
       }
       tables[tableName] = table;
     }
-    this.store.setState({ tables: tables as Tables });
+    this.store.setState(({ editCount }) => ({
+      tables: tables as Tables,
+      editCount: hasEdits ? editCount + 1 : editCount,
+    }));
   }
 }

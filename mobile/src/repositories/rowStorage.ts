@@ -1,4 +1,5 @@
-import { chunk, partition } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array';
+import { noop } from 'es-toolkit/function';
 import type { KeyValueStorage } from '../adapters/keyValueStorage';
 import type { TableName } from '../stores/recordStore';
 import { groupByKey } from '../utils/collections';
@@ -44,9 +45,9 @@ export async function readRows(storage: KeyValueStorage, addresses: readonly Row
     const jsonByKey = await storage.getMany(batch.map(getStorageKey));
     for (const { table, id } of batch) {
       const key = getStorageKey({ table, id });
-      const json = jsonByKey[key] ?? null;
       try {
-        if (json !== null) rows.push({ table, id, value: JSON.parse(json) });
+        const value: unknown = JSON.parse(jsonByKey[key] ?? 'null');
+        if (value !== null) rows.push({ table, id, value });
       } catch {
         unreadableKeys.push(key);
       }
@@ -68,23 +69,31 @@ function packBatches(writes: readonly RowWrite[]): RowWrite[][] {
 }
 
 /**
- * Applies `writes`, deletions last, and reports each batch once it is stored. Up to
- * MAX_KEYS_PER_BATCH values are stored atomically; a larger write can stop between two groups.
+ * The storage cannot set and remove keys in one atomic call. So a batch that does both stores each
+ * deleted row as null, which reads as absent, and only then removes its key.
+ */
+async function writeBatch(storage: KeyValueStorage, batch: readonly RowWrite[]): Promise<void> {
+  const deletedKeys = batch.filter((row) => row.value === undefined).map(getStorageKey);
+  if (deletedKeys.length === batch.length) return storage.removeMany(deletedKeys);
+
+  await storage.setMany(
+    Object.fromEntries(batch.map((row) => [getStorageKey(row), JSON.stringify(row.value ?? null)])),
+  );
+  // The batch is already stored; a failure here only leaves unused keys.
+  if (deletedKeys.length > 0) await storage.removeMany(deletedKeys).catch(noop);
+}
+
+/**
+ * Applies `writes`, and reports each batch once it is stored. Up to MAX_KEYS_PER_BATCH writes are
+ * atomic; a larger number can stop between two groups.
  */
 export async function writeRows(
   storage: KeyValueStorage,
   writes: readonly RowWrite[],
   onBatchWritten: (batch: RowWrite[]) => void,
 ): Promise<void> {
-  const [deletions, upserts] = partition(writes, (write) => write.value === undefined);
-  for (const batch of packBatches(upserts)) {
-    await storage.setMany(
-      Object.fromEntries(batch.map((row) => [getStorageKey(row), JSON.stringify(row.value)])),
-    );
-    onBatchWritten(batch);
-  }
-  for (const batch of chunk(deletions, MAX_KEYS_PER_BATCH)) {
-    await storage.removeMany(batch.map(getStorageKey));
+  for (const batch of packBatches(writes)) {
+    await writeBatch(storage, batch);
     onBatchWritten(batch);
   }
 }

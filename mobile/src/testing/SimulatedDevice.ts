@@ -77,7 +77,7 @@ export class SimulatedDevice {
     > = {};
     for (const [key, json] of this.storage.entries) {
       const [table, id] = key.split('/');
-      const value = JSON.parse(json);
+      const value = JSON.parse(json) ?? {};
       if (value.updatedAt !== undefined) records[`${table}:${id}`] = value;
       for (const entry of value.labourEntries ?? []) records[`labourEntry:${entry.id}`] = entry;
       for (const line of value.materialLines ?? []) records[`materialLine:${line.id}`] = line;

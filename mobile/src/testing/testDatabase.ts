@@ -1,6 +1,7 @@
 import type { Entity, RecordByEntity, RecordChange } from '@mastrino/core';
 import { InMemoryStorage } from '@mastrino/dev/adapters/InMemoryStorage';
 import { LocalDatabase } from '../repositories/LocalDatabase';
+import { enqueueRecord } from '../repositories/recordRepository';
 import type { JobContent } from '../services/jobs/jobContent';
 import { saveJob } from '../services/jobs/saveJob';
 import { startJobEdit } from '../services/jobs/startJobEdit';
@@ -55,5 +56,13 @@ export async function editJob(
   await saveJob(database, jobId, {
     baseline,
     edited: { ...edited, ...(typeof changes === 'function' ? changes(edited) : changes) },
+  });
+}
+
+/** Stores and queues `changes` as if the user had entered them on this device. */
+export function enterRecords(database: LocalDatabase, changes: RecordChange[]): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    await applyPulledChanges(transaction, changes);
+    for (const change of changes) enqueueRecord(transaction, change);
   });
 }

@@ -1,9 +1,10 @@
 import { calculateJobTotals } from '@mastrino/core';
 import { maxBy, omit } from 'es-toolkit';
 import fc from 'fast-check';
+import { expectConvergence } from '../../testing/expectConvergence';
 import { ignoreExpectedError, ScriptedConnection } from '../../testing/ScriptedConnection';
-import { createSimulatedServer, SimulatedDevice, syncDevices } from '../../testing/SimulatedDevice';
-import { editJob, failWrite, listQueuedIds } from '../../testing/testDatabase';
+import { createSimulatedServer, SimulatedDevice } from '../../testing/SimulatedDevice';
+import { editJob, failWrite } from '../../testing/testDatabase';
 import { groupByKey } from '../../utils/collections';
 import { deleteClient, saveClient } from '../clients';
 import { readJobDetails } from '../jobs/jobDetails';
@@ -72,7 +73,7 @@ const stepArbitrary = fc.record({
 
 type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-/** Plays `steps`, lets the devices sync undisturbed, and returns them with every version that a user saved. */
+/** Plays `steps`, expects the devices to converge, and returns the result with every saved version. */
 async function runSimulation(steps: Step[]) {
   const server = await createSimulatedServer();
   const devices = await Promise.all(
@@ -111,20 +112,10 @@ async function runSimulation(steps: Step[]) {
     await connection.dropMessage();
     connection.device.storage.onWrite = () => {};
   }
-  await syncDevices(...devices);
-  const newDevice = await SimulatedDevice.create(server);
-  await newDevice.runSync();
-  return { devices, newDevice, savedVersions };
+  return { newDevice: await expectConvergence(server, devices), savedVersions };
 }
 
 type Outcome = Awaited<ReturnType<typeof runSimulation>>;
-
-function expectConvergence({ devices, newDevice }: Outcome) {
-  for (const device of devices) {
-    expect(device.readRecords()).toEqual(newDevice.readRecords());
-    expect(listQueuedIds(device.database)).toEqual([]);
-  }
-}
 
 /** Each record ends as its newest saved version, or as the restoration of a job's newest tombstone. */
 function expectNoLostEdit({ newDevice, savedVersions }: Outcome) {
@@ -166,7 +157,6 @@ it(
     await fc.assert(
       fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 120, size: 'max' }), async (steps) => {
         const outcome = await runSimulation(steps);
-        expectConvergence(outcome);
         expectNoLostEdit(outcome);
         expectNoHiddenWork(outcome);
         await expectCorrectTotals(outcome);
