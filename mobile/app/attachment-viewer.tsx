@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../src/screens/root/NotFoundScreen';
+export { ViewerScreen as default } from '../src/screens/attachments/ViewerScreen';

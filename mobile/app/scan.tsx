@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../src/screens/root/NotFoundScreen';
+export { CameraScreen as default } from '../src/screens/attachments/CameraScreen';

@@ -1,3 +1,21 @@
+import { useStore } from 'zustand';
+import { PanelSection, PanelSwitch } from '../../preview/PanelControls';
+import { attachmentSwitchStore } from './attachmentSwitches';
+
 export function AttachmentControls() {
-  return null;
+  const { isCameraDenied, isDiskFull } = useStore(attachmentSwitchStore);
+  return (
+    <PanelSection title="Camera and files">
+      <PanelSwitch
+        label="Camera permission denied"
+        value={isCameraDenied}
+        onChange={(value) => attachmentSwitchStore.setState({ isCameraDenied: value })}
+      />
+      <PanelSwitch
+        label="Disk is full"
+        value={isDiskFull}
+        onChange={(value) => attachmentSwitchStore.setState({ isDiskFull: value })}
+      />
+    </PanelSection>
+  );
 }

@@ -48,7 +48,9 @@ export function createFileStore(root: Directory): FileStore {
     getUri: (path) => new File(root, path).uri,
 
     async moveFile(sourceUri, path) {
-      await new File(sourceUri).move(prepareDestination(path), { overwrite: true });
+      // Android's image picker returns the user's original for a type that it does not know.
+      const operation = sourceUri.startsWith('content:') ? 'copy' : 'move';
+      await new File(sourceUri)[operation](prepareDestination(path), { overwrite: true });
     },
 
     async copyFile(sourceUri, path) {
@@ -64,7 +66,8 @@ export function createFileStore(root: Directory): FileStore {
     listDirectory: (path) =>
       runAsPromise(() => {
         const directory = new Directory(root, path);
-        return directory.exists ? directory.list().map(({ name }) => name) : [];
+        // Unlike `list`, `info` creates no native object for each of thousands of files.
+        return directory.exists ? (directory.info().files ?? []) : [];
       }),
 
     deletePath: (path) =>

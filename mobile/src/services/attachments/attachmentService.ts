@@ -1,36 +1,70 @@
-import type { Adapters } from '../../adapters';
-import type { LocalDatabase } from '../../repositories/LocalDatabase';
-import type { SyncScheduler } from '../sync/SyncScheduler';
-import { FileUnavailableError } from './FileUnavailableError';
-
-export interface DownloadOptions {
-  signal?: AbortSignal;
-  /** Receives the downloaded fraction, from 0 to 1. */
-  onProgress?: (fraction: number) => void;
-}
+import type { AttachmentContent } from '../jobs/jobContent';
+import type { AttachmentContext } from './attachmentContext';
+import { AttachmentFiles, type FileOwner } from './AttachmentFiles';
+import { ensureLocalFile, type DownloadOptions } from './ensureLocalFile';
+import {
+  importFiles,
+  rotatePicture,
+  type FileRejectedError,
+  type ImportOptions,
+  type SourceFile,
+} from './importFiles';
+import { UploadQueue } from './UploadQueue';
 
 export interface AttachmentService {
+  /** Stores files for a job that is being edited. Resolves with the rejected ones. */
+  importFiles(files: readonly SourceFile[], options: ImportOptions): Promise<FileRejectedError[]>;
+  rotatePicture(picture: AttachmentContent): Promise<AttachmentContent>;
+  /**
+   * Keeps the files that no record or draft refers to until the returned function is called. An
+   * open editor needs this, because its form is not stored at once.
+   */
+  suspendCleanup(): () => void;
+  /** Of a file that is on this device. */
+  getFileUri(attachment: FileOwner): string;
   /**
    * Resolves with the file's path in `documentFiles`, downloading it first if necessary. Rejects
    * with a `FileUnavailableError`, also after an abort.
    */
   ensureLocalFile(attachmentId: string, options?: DownloadOptions): Promise<string>;
   retryUpload(attachmentId: string): Promise<void>;
+  /** Aborts all transfers, and resolves once nothing can write any more. */
   stop(): Promise<void>;
   deleteAllFiles(): Promise<void>;
 }
 
-export function startAttachmentService(_options: {
-  adapters: Adapters;
-  database: LocalDatabase;
-  sync: SyncScheduler;
-  userId: string;
-  getToken: () => string;
-}): AttachmentService {
+/** Uploads begin when the next record sync ends. */
+export function startAttachmentService({
+  userId,
+  ...options
+}: Omit<AttachmentContext, 'files' | 'stopSignal'> & { userId: string }): AttachmentService {
+  const stopController = new AbortController();
+  const files = new AttachmentFiles(options.adapters, options.database, userId);
+  const context = { ...options, files, stopSignal: stopController.signal };
+  const uploadQueue = new UploadQueue(context);
+  const activeOperations = new Set<Promise<unknown>>();
+
+  function runOperation<Result>(startOperation: () => Promise<Result>): Promise<Result> {
+    const resumeCleanup = files.suspendCleanup();
+    const operation = startOperation().finally(() => {
+      activeOperations.delete(operation);
+      resumeCleanup();
+    });
+    activeOperations.add(operation);
+    return operation;
+  }
+
   return {
-    ensureLocalFile: () => Promise.reject(new FileUnavailableError('notUploaded')),
-    retryUpload: () => Promise.resolve(),
-    stop: () => Promise.resolve(),
-    deleteAllFiles: () => Promise.resolve(),
+    importFiles: (...args) => runOperation(() => importFiles(context, ...args)),
+    rotatePicture: (picture) => runOperation(() => rotatePicture(context, picture)),
+    ensureLocalFile: (...args) => runOperation(() => ensureLocalFile(context, ...args)),
+    suspendCleanup: () => files.suspendCleanup(),
+    getFileUri: (attachment) => files.getUri(attachment),
+    retryUpload: (attachmentId) => uploadQueue.retryUpload(attachmentId),
+    async stop() {
+      stopController.abort();
+      await Promise.allSettled([files.stop(), uploadQueue.stop(), ...activeOperations]);
+    },
+    deleteAllFiles: () => files.deleteAll(),
   };
 }

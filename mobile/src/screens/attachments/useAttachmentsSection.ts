@@ -1,0 +1,79 @@
+import { router, type Href } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useAccount } from '../../hooks/useAccount';
+import { useAdapters } from '../../hooks/useAdapters';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import type { FileRejectedError } from '../../services/attachments/importFiles';
+import { UserError } from '../../utils/UserError';
+import type { EditorSectionProps } from '../jobEditor/sectionProps';
+import { editorStore } from './editorStore';
+import { useAttachmentList } from './useAttachmentList';
+
+export type AttachmentSource = 'photo' | 'scan' | 'library' | 'file';
+
+export function useAttachmentsSection(editor: EditorSectionProps) {
+  const { form } = editor;
+  const { attachments } = useAccount();
+  const { camera, filePicker } = useAdapters();
+  const list = useAttachmentList(form);
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
+  const [rejections, setRejections] = useState<FileRejectedError[]>([]);
+  const [progress, setProgress] = useState<{ position: number; total: number }>();
+
+  useEffect(() => attachments.suspendCleanup(), [attachments]);
+  useEffect(
+    () => () => {
+      if (editorStore.getState().editor?.form.control === form.control)
+        editorStore.setState({ editor: undefined });
+    },
+    [form.control],
+  );
+
+  function openRoute(href: Href) {
+    Keyboard.dismiss();
+    editorStore.setState({ editor });
+    router.navigate(href);
+  }
+
+  async function openCamera(kind: 'photo' | 'scan') {
+    if (await camera.requestPermission()) openRoute({ pathname: '/scan', params: { kind } });
+    else setIsCameraDenied(true);
+  }
+
+  async function pickFiles(kind: 'photo' | 'document') {
+    const maxCount = list.remainingCount;
+    const picking = kind === 'photo' ? filePicker.pickImages(maxCount) : filePicker.pickDocuments();
+    const files = await picking.catch((cause: unknown) => {
+      throw new UserError('attachments.pickFailed', {}, { cause });
+    });
+    const importing = attachments.importFiles(
+      files.map((file) => ({ ...file, kind })),
+      {
+        maxCount,
+        onImport: list.addItem,
+        onProgress: (index) => setProgress({ position: index + 1, total: files.length }),
+      },
+    );
+    setRejections(await importing.finally(() => setProgress(undefined)));
+  }
+
+  const addition = useAsyncAction((source: AttachmentSource) => {
+    setIsCameraDenied(false);
+    setRejections([]);
+    if (source === 'photo' || source === 'scan') return openCamera(source);
+    return pickFiles(source === 'library' ? 'photo' : 'document');
+  });
+
+  return {
+    items: list.items,
+    isFull: list.remainingCount === 0,
+    isCameraDenied,
+    rejections,
+    progress,
+    addFromSource: addition.run,
+    openSettings: useAsyncAction(() => camera.openSettings()).run,
+    openViewer: (attachmentId: string) =>
+      openRoute({ pathname: '/attachment-viewer', params: { attachmentId } }),
+  };
+}
