@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../src/screens/root/NotFoundScreen';
+export { SummaryFormScreen as default } from '../../src/screens/summaries/SummaryFormScreen';

@@ -3,6 +3,7 @@ import { union } from 'es-toolkit/array';
 import type { LocalJob, Table } from '../../stores/recordStore';
 import { compareJobsNewestFirst, groupJobsByClient } from '../../stores/selectors';
 import type { MonthRange } from '../documents/documentSnapshot';
+import { listClientJobsInRange } from '../exports/exportSelection';
 import type { BillingConflict } from './billingConflicts';
 import { extendRangeToJobs, isMonthInRange } from './monthRanges';
 import type { SummaryFields } from './summaryLifecycle';
@@ -11,10 +12,6 @@ export const JOB_GROUP_NAMES = ['open', 'completed', 'sent'] as const;
 
 type JobGroupName = (typeof JOB_GROUP_NAMES)[number];
 type Conflicts = ReadonlyMap<string, BillingConflict>;
-
-function listClientJobs(jobTable: Table<'job'>, clientId: string): readonly LocalJob[] {
-  return groupJobsByClient(jobTable).get(clientId) ?? [];
-}
 
 export function listOpenJobIds(jobs: readonly LocalJob[]): string[] {
   return jobs.filter((job) => job.status === 'open').map((job) => job.id);
@@ -27,9 +24,7 @@ export function changeClient(
   jobTable: Table<'job'>,
 ): SummaryFields {
   if (clientId === fields.clientId) return fields;
-  const jobs = listClientJobs(jobTable, clientId).filter((job) =>
-    isMonthInRange(job.month, fields),
-  );
+  const jobs = listClientJobsInRange(jobTable, clientId, fields);
   return { ...fields, clientId, jobIds: listOpenJobIds(jobs) };
 }
 
@@ -40,8 +35,7 @@ export function changeRange(
   jobTable: Table<'job'>,
 ): SummaryFields {
   const selectedJobIds = new Set(fields.jobIds);
-  const jobIds = listClientJobs(jobTable, fields.clientId)
-    .filter((job) => isMonthInRange(job.month, range))
+  const jobIds = listClientJobsInRange(jobTable, fields.clientId, range)
     .filter(
       (job) =>
         selectedJobIds.has(job.id) || (job.status === 'open' && !isMonthInRange(job.month, fields)),
@@ -70,7 +64,7 @@ function getGroupName(job: LocalJob, conflicts: Conflicts): JobGroupName {
   return job.status === 'archived' || conflicts.get(job.id)?.kind === 'sent' ? 'sent' : 'completed';
 }
 
-/** Sorts the client's jobs into the groups on offer, newest first. */
+/** Groups the client's jobs that are selected or in the range, newest first. */
 export function groupSelectableJobs(
   fields: SummaryFields,
   jobTable: Table<'job'>,
@@ -80,7 +74,8 @@ export function groupSelectableJobs(
   const groups: Record<JobGroupName, LocalJob[]> = { open: [], completed: [], sent: [] };
   const selectedJobs: LocalJob[] = [];
   const unsentJobsOutsideRange: LocalJob[] = [];
-  for (const job of [...listClientJobs(jobTable, fields.clientId)].sort(compareJobsNewestFirst)) {
+  const clientJobs = groupJobsByClient(jobTable).get(fields.clientId) ?? [];
+  for (const job of [...clientJobs].sort(compareJobsNewestFirst)) {
     const isSelected = selectedJobIds.has(job.id);
     if (isSelected) selectedJobs.push(job);
     if (isSelected || isMonthInRange(job.month, fields))

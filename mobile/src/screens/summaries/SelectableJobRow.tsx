@@ -1,0 +1,50 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow';
+import { Typography } from '../../components/Typography';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { BillingConflict } from '../../services/summaries/billingConflicts';
+import type { LocalJob } from '../../stores/recordStore';
+import { useColors } from '../../theme';
+
+interface SelectableJobRowProps {
+  job: LocalJob;
+  conflict: BillingConflict | undefined;
+  isSelected: boolean;
+  onChange: (isSelected: boolean) => void;
+}
+
+export function SelectableJobRow({ job, conflict, isSelected, onChange }: SelectableJobRowProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { formatMoney, formatShortDate } = useFormatters();
+  const Icon = isSelected ? SquareCheckBig : Square;
+
+  function describeConflict({ kind, sentAt }: BillingConflict): string {
+    if (kind === 'inOpenSummary') return t('summaries.form.inOtherSummary');
+    return sentAt === undefined
+      ? t('summaries.form.sentInOtherSummary')
+      : t('summaries.form.sentInOtherSummaryOn', { date: formatShortDate(sentAt) });
+  }
+
+  return (
+    <ListRow
+      leading={<Icon size={24} color={isSelected ? colors.primary : colors.outline} />}
+      title={job.title || t('common.untitledJob')}
+      trailing={formatMoney(job.totals.total)}
+      isChecked={isSelected}
+      onPress={() => onChange(!isSelected)}
+      subtitle={
+        <>
+          <Typography color="onSurfaceVariant">{formatShortDate(job.date)}</Typography>
+          {conflict && (
+            <Typography color="tertiary" weight="medium">
+              {describeConflict(conflict)}
+            </Typography>
+          )}
+        </>
+      }
+    />
+  );
+}

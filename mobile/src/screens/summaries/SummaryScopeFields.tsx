@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ClientSheet } from '../../components/ClientSheet';
+import { MonthRangeFields } from '../../components/MonthRangeFields';
+import { Notice } from '../../components/Notice';
+import { SelectField } from '../../components/SelectField';
+import { useTables } from '../../hooks/useTables';
+import type { SummaryFormController } from './useSummaryForm';
+
+export function SummaryScopeFields({ form }: { form: SummaryFormController }) {
+  const { t } = useTranslation();
+  const { fields, unsentJobsOutsideRange } = form;
+  const clientName = useTables((tables) => tables.client.get(fields.clientId)?.name);
+  const [isChoosingClient, setIsChoosingClient] = useState(false);
+  return (
+    <>
+      <SelectField
+        label={t('common.client')}
+        value={clientName}
+        placeholder={t('jobEditor.chooseClient')}
+        error={form.clientError}
+        isReadOnly={!form.isNew}
+        onPress={() => setIsChoosingClient(true)}
+      />
+      <MonthRangeFields range={fields} onChange={form.selectRange} />
+      {unsentJobsOutsideRange.length > 0 && (
+        <Notice
+          message={t('summaries.form.unsentOutsideRange', { count: unsentJobsOutsideRange.length })}
+          action={{
+            label: t('summaries.form.include'),
+            onPress: () => form.setJobsSelected(unsentJobsOutsideRange, true),
+          }}
+        />
+      )}
+      {isChoosingClient && (
+        <ClientSheet
+          selectedClientId={fields.clientId}
+          onSelect={form.selectClient}
+          onClose={() => setIsChoosingClient(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import type { Job } from '@mastrino/core';
+import { useTranslation } from 'react-i18next';
+import { requestConfirmation } from '../../components/ConfirmationDialog';
+import { showToast } from '../../components/Toasts';
+import { useAccount } from '../../hooks/useAccount';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { ExportFormat } from '../../services/exports/exportFormats';
+import { completeSummaryShare, prepareSummaryShare } from '../../services/summaries/summaryShare';
+import { useDocumentShare } from '../exports/useDocumentShare';
+import { useProGuard } from '../pro/useProGuard';
+
+const MAX_NAMED_JOB_COUNT = 50;
+
+export function useSummaryShare() {
+  const { t } = useTranslation();
+  const { formatMoney, formatShortDate } = useFormatters();
+  const { database } = useAccount();
+  const { shareDocument, activeExport } = useDocumentShare();
+  const runWithPro = useProGuard();
+
+  function confirmSendingAgain(jobs: Job[]): Promise<boolean> {
+    const lines = jobs.slice(0, MAX_NAMED_JOB_COUNT).map((job) => {
+      const title = job.title || t('common.untitledJob');
+      return `• ${title}, ${formatShortDate(job.date)}, ${formatMoney(job.totals.total)}`;
+    });
+    if (jobs.length > lines.length)
+      lines.push(t('summaries.alreadySent.more', { count: jobs.length - lines.length }));
+    return requestConfirmation({
+      title: t('summaries.alreadySent.title', { count: jobs.length }),
+      message: [t('summaries.alreadySent.message'), '', ...lines].join('\n'),
+      confirmLabel: t('summaries.alreadySent.confirm'),
+    });
+  }
+
+  function confirmSent(): Promise<boolean> {
+    return requestConfirmation({
+      title: t('summaries.confirmSent.title'),
+      message: t('summaries.confirmSent.message'),
+      confirmLabel: t('summaries.confirmSent.confirm'),
+      cancelLabel: t('summaries.confirmSent.cancel'),
+    });
+  }
+
+  const sharing = useAsyncAction(async (summaryId: string, format: ExportFormat) => {
+    const share = await prepareSummaryShare(database, summaryId);
+    const { alreadySentJobs } = share;
+    if (alreadySentJobs.length > 0 && !(await confirmSendingAgain(alreadySentJobs))) return;
+
+    const outcome = await shareDocument(share.snapshot, format);
+    if (share.isArchived || outcome === 'cancelled') return;
+    if (outcome === 'unknown' && !(await confirmSent())) return;
+
+    const isArchived = await completeSummaryShare(database, share);
+    showToast(t(isArchived ? 'summaries.archived' : 'summaries.changedDuringShare'));
+  });
+
+  return {
+    activeExport,
+    shareSummary: (summaryId: string, format: ExportFormat) =>
+      runWithPro(() => sharing.run(summaryId, format)),
+  };
+}
