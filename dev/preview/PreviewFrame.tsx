@@ -1,7 +1,7 @@
 import type { Adapters } from '@mastrino/mobile/src/adapters';
 import { App } from '@mastrino/mobile/src/App';
 import { AdaptersContext } from '@mastrino/mobile/src/hooks/useAdapters';
-import { useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ControlPanel } from './ControlPanel';
 import { PANEL_BACKGROUND } from './PanelControls';
@@ -9,6 +9,9 @@ import { updateSwitches } from './serverControl';
 import { SignInShortcuts } from './TestLoginButtons';
 
 const MIN_FRAMED_WIDTH = 800;
+
+/** Expo Router remounts every screen when its root renders again, as it would when the panel opens. */
+const MemoizedApp = memo(App);
 
 /** A wide window shows the app in a phone-sized frame beside the panel; a narrow one hides the panel behind a tab. */
 export function PreviewFrame({ adapters, children }: { adapters: Adapters; children?: ReactNode }) {
@@ -22,7 +25,7 @@ export function PreviewFrame({ adapters, children }: { adapters: Adapters; child
     <AdaptersContext value={adapters}>
       <View style={[styles.fill, isFramed && styles.desktop]}>
         <View style={isFramed ? styles.phone : styles.fill}>
-          <App adapters={adapters} />
+          <MemoizedApp adapters={adapters} />
           {children}
         </View>
         {(isFramed || isDrawerOpen) && (
