@@ -1,5 +1,6 @@
 import type { BillingAdapters } from '@mastrino/mobile/src/adapters/billing';
+import { FakeBilling } from './FakeBilling';
 
 export function createFakeBillingAdapters() {
-  return {} satisfies BillingAdapters;
+  return { billing: new FakeBilling() } satisfies BillingAdapters;
 }

@@ -26,6 +26,8 @@ interface SheetProps {
   holdsList?: boolean;
   /** Shown before the close button. */
   actions?: ReactNode;
+  /** Hides the title and puts the close button over the children, which bring their own heading. */
+  hasOwnHeading?: boolean;
   children: ReactNode;
 }
 
@@ -41,6 +43,7 @@ export function Sheet({
   hasUnsavedChanges = false,
   holdsList = false,
   actions,
+  hasOwnHeading = false,
   children,
 }: SheetProps) {
   const { t } = useTranslation();
@@ -79,16 +82,18 @@ export function Sheet({
   );
 
   const header = (
-    <View style={styles.header}>
-      <Typography
-        role="heading"
-        variant="titleLarge"
-        color="primary"
-        numberOfLines={2}
-        style={styles.fill}
-      >
-        {title}
-      </Typography>
+    <View style={[styles.header, hasOwnHeading && styles.overlaidHeader]}>
+      {!hasOwnHeading && (
+        <Typography
+          role="heading"
+          variant="titleLarge"
+          color="primary"
+          numberOfLines={2}
+          style={styles.fill}
+        >
+          {title}
+        </Typography>
+      )}
       {actions}
       <IconAction
         icon={X}
@@ -153,5 +158,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
   },
+  overlaidHeader: { position: 'absolute', top: 0, right: 0, zIndex: 1 },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

@@ -1,3 +1,101 @@
 import { defineMessages } from '../languages';
 
-export const proMessages = defineMessages({ en: {}, it: {} });
+export const proMessages = defineMessages({
+  en: {
+    title: 'Mastrino Pro',
+    tagline: 'Pay once, keep it for good. Logging jobs stays free.',
+    badge: {
+      trial_one: 'Trial · {{count}} day',
+      trial_other: 'Trial · {{count}} days',
+      expired: 'Trial ended',
+      pro: 'Pro',
+    },
+    narrowBadge: {
+      trial_one: 'Trial\n{{count}} day',
+      trial_other: 'Trial\n{{count}} days',
+      expired: 'Trial\nended',
+    },
+    status: {
+      trial_one: '{{count}} day of trial left',
+      trial_other: '{{count}} days of trial left',
+      expired: 'Trial ended',
+      pro: 'Pro is unlocked',
+    },
+    trialEndsAt: 'Your trial ends on {{date}} at {{time}}',
+    trialEnded: 'Your trial has ended',
+    trialTerms:
+      'Voice entry, exports and sharing are free for 14 days, then need a one-time purchase. Logging jobs stays free.',
+    feature: {
+      voice: 'Voice entry',
+      summaries: 'Share summaries',
+      exports: 'Monthly and client exports',
+    },
+    featureDetail: {
+      voice: 'Say the hours, materials and discount',
+      summaries: 'PDF, Excel or ZIP for your client',
+      exports: 'One package for your accountant',
+    },
+    unlock: 'Unlock pro',
+    unlockWithPrice: 'Unlock pro · {{price}}',
+    loadingPrice: 'Getting the price…',
+    ownedDetail: 'Yours for good, with no subscription',
+    pending: 'Payment pending',
+    pendingDetail: 'Your payment is pending. Pro unlocks as soon as the store confirms it.',
+    purchaseFailed: 'The purchase did not go through. Try again.',
+    storeUnreachable: 'The store cannot be reached. Check your signal and your store account.',
+    restore: 'Restore purchase',
+    restoreHint: 'If you have already bought Pro',
+    restoring: 'Asking the store…',
+    restored: 'Purchase restored',
+    nothingToRestore: 'No purchase found. Use the store account that bought Pro.',
+  },
+  it: {
+    title: 'Mastrino Pro',
+    tagline: 'Paghi una volta, è tuo per sempre.\nRegistrare i lavori resta gratis.',
+    badge: {
+      trial_one: 'Prova · {{count}} g',
+      trial_other: 'Prova · {{count}} gg',
+      expired: 'Prova scaduta',
+      pro: 'Pro',
+    },
+    narrowBadge: {
+      trial_one: 'Prova\n{{count}} giorno',
+      trial_other: 'Prova\n{{count}} giorni',
+      expired: 'Prova\nscaduta',
+    },
+    status: {
+      trial_one: 'Resta {{count}} giorno di prova',
+      trial_other: 'Restano {{count}} giorni di prova',
+      expired: 'Prova scaduta',
+      pro: 'Pro è attivo',
+    },
+    trialEndsAt: 'Fine della prova: {{date}}, {{time}}',
+    trialEnded: 'La prova è scaduta',
+    trialTerms:
+      'Dettatura, esportazioni e invii sono gratis per 14 giorni, poi si sbloccano con un solo acquisto. Registrare i lavori resta gratis.',
+    feature: {
+      voice: 'Dettatura',
+      summaries: 'Invio dei riepiloghi',
+      exports: 'Esportazioni per mese e cliente',
+    },
+    featureDetail: {
+      voice: 'Detta ore, materiali e sconto',
+      summaries: 'PDF, Excel o ZIP per il cliente',
+      exports: 'Un solo pacchetto per il commercialista',
+    },
+    unlock: 'Sblocca Pro',
+    unlockWithPrice: 'Sblocca Pro · {{price}}',
+    loadingPrice: 'Lettura del prezzo…',
+    ownedDetail: 'Tuo per sempre, senza abbonamento',
+    pending: 'Pagamento in attesa',
+    pendingDetail: 'Il pagamento è in attesa. Pro si attiva appena lo store lo conferma.',
+    purchaseFailed: 'L’acquisto non è riuscito. Riprova.',
+    storeUnreachable: 'Lo store non risponde. Controlla il segnale e il tuo account dello store.',
+    restore: 'Ripristina acquisto',
+    restoreHint: 'Se hai già acquistato Pro',
+    restoring: 'Verifica con lo store…',
+    restored: 'Acquisto ripristinato',
+    nothingToRestore:
+      'Nessun acquisto trovato. Usa l’account dello store con cui hai comprato Pro.',
+  },
+});

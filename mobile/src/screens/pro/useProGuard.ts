@@ -1,4 +1,12 @@
+import { useCallback } from 'react';
+import { useAccount } from '../../hooks/useAccount';
+import { openPaywall } from './paywallStore';
+
 /** The returned function runs `action` if the user is entitled, and otherwise after a purchase. */
-export function useProGuard() {
-  return (action: () => void): void => action();
+export function useProGuard(): (action: () => void) => void {
+  const { entitlement } = useAccount();
+  return useCallback(
+    (action) => (entitlement.isEntitled() ? action() : openPaywall(action)),
+    [entitlement],
+  );
 }
