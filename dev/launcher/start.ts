@@ -1,6 +1,7 @@
 // `npm run dev`: starts the server with its test logins, then Expo with the dev entry.
 import { spawn } from 'node:child_process';
 import { join } from 'node:path';
+import { addDemoAttachments } from '../demo/demoAttachments';
 import { createDemoRecords } from '../demo/demoRecords';
 import { createSeededAccount } from '../demo/seedAccounts';
 import { DEMO_LOGIN, TEST_LOGINS } from '../demo/testLogins';
@@ -13,11 +14,13 @@ const { DATABASE_URL, DEV_HOST, PORT = '4000', PREVIEW_PORT = '8081' } = process
 async function createMissingTestAccounts(server: DevServer): Promise<void> {
   for (const login of TEST_LOGINS) {
     if (await server.repositories.auth.findUserByEmail(login.credentials.email)) continue;
-    await createSeededAccount(
-      server.url,
-      login.credentials,
-      login === DEMO_LOGIN ? createDemoRecords() : [],
-    );
+    const records = login === DEMO_LOGIN ? createDemoRecords() : [];
+    const { token } = await createSeededAccount(server.url, login.credentials, records);
+    if (login === DEMO_LOGIN) {
+      await addDemoAttachments(server.url, token).catch((error: Error) =>
+        console.warn(`The demo account has no attachments: ${error.message}`),
+      );
+    }
   }
 }
 
