@@ -3,6 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { advanceTime, pressElements, renderApp } from '../../testing/renderApp';
 import { listQueuedIds, type RecordsByEntity } from '../../testing/testDatabase';
 
+// exceljs keeps the `setTimeout` that it finds when it loads, which is one test's fake clock.
+jest.mock('../../services/documents/workbook', () => ({
+  buildWorkbook: async () => new Uint8Array(1),
+}));
+
 const RECORDS = {
   client: [buildClient()],
   job: [buildJob(), buildJob({ id: 'job-2', date: '2026-11-03', title: 'Boiler' })],
