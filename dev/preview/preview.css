@@ -6,3 +6,9 @@ input,
 textarea {
   outline: none;
 }
+
+/* A covered screen keeps its layout, as on a phone. Otherwise its list measures rows of zero height and mounts them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
