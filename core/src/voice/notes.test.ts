@@ -169,7 +169,11 @@ describe.each([
   ],
   [
     'number words that could be one number or two',
-    ['tariffa trenta tre prese', 'discount twenty five sockets'],
+    [
+      'tariffa trenta tre prese',
+      'discount twenty five sockets',
+      '3 prese a 2 euro e 50 saldo a fine mese',
+    ],
   ],
 ])('%s go to the notes', (_title, sentences) => {
   test.each(sentences)('%s', (text) => {

@@ -132,6 +132,12 @@ describe.each<[string, SentenceCase[]]>([
       ['fitted the 3 sockets', withMaterial('3', 'sockets'), withNotes('fitted the')],
       ['Bar Centrale 3 prese', withMaterial('3', 'prese'), withNotes('Bar Centrale')],
       ['rate forty-five kitchen tap', withRate(4500), withNotes('kitchen tap')],
+      [
+        '2 ore, 30 minuti di viaggio a 20 euro',
+        withLabour(120),
+        withLabour(30, 2000),
+        withNotes('di viaggio'),
+      ],
       ['done in 2 hours', withLabour(120), withNotes('done in')],
       ['3 ore, 24 ore di garanzia', withLabour(180), withNotes('24 ore di garanzia')],
       [
@@ -139,6 +145,27 @@ describe.each<[string, SentenceCase[]]>([
         withLabour(60),
         withNotes('Caldaia OK 👍', 'Chiavi dal portiere!'),
       ],
+    ],
+  ],
+  [
+    'numbers that run together',
+    [
+      ["tariffa quaranta tre quarti d'ora", withRate(4000), withLabour(45)],
+      ['rate forty three quarters of an hour', withRate(4000), withLabour(45)],
+      ['rate forty two and a half hours', withRate(4000), withLabour(150)],
+      ['tariffa trenta due virgola cinque ore', withRate(3000), withLabour(150)],
+      [
+        'a valve at twelve euros fifty two hours',
+        withMaterial('1', 'valve', 1250),
+        withLabour(120),
+      ],
+      ['due ore e venti tre prese a 4 euro', withLabour(140), withMaterial('3', 'prese', 400)],
+      [
+        '3 prese a due euro e venti tre metri di cavo',
+        withMaterial('3', 'prese', 220),
+        withMaterial('3 m', 'cavo'),
+      ],
+      ['two hours twenty five sockets at 4', withLabour(120), withMaterial('25', 'sockets', 400)],
     ],
   ],
   [

@@ -25,10 +25,12 @@ export async function runTour({ phone, t, signIn, captureScreen }: TourContext):
   await captureScreen('questions');
   await phone.tapElements('Cable 3G2.5', '10%');
   await captureScreen('answered');
-  await typeText('30 ore, 45 minuti a 50 euro, 3 prese a 4,50 ricarico 600, sconto 500 euro');
+  await typeText('45 minuti a 50 euro, 30 ore, 3 prese a 4,50 ricarico 600, sconto 500 euro');
   await phone.tapElements(t('voice.add', { subject: '45 min' }));
   await scrollTo(t('voice.skipped'));
   await captureScreen('flagged');
+  await typeText('una caldaia a 12.500 euro');
+  await captureScreen('long-total');
   await phone.tapElements(t('common.back'));
   await captureScreen('discard-dialog');
 }

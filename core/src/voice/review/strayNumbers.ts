@@ -60,13 +60,21 @@ function followsStrayNumber(cursor: Cursor, gap: Span): boolean {
   });
 }
 
+/** The 50 of "2 euro e 50 saldo a fine mese" could be cents, or belong to the remark. */
+function acceptPossibleCents(cursor: Cursor): boolean {
+  const value = cursor.readNumber()?.value ?? 0;
+  return value >= 10 && value <= 99 && cursor.isAt('nonMaterial');
+}
+
 /** "tariffa 35 o 40", "at two fifty", "3 ore 120 euro", "10 viti a 0,035". */
 function precedesStrayNumber(cursor: Cursor, phrase: Phrase, next: Phrase | undefined): boolean {
+  const endsWithCurrency = endsWithTerm(cursor, phrase, 'currency');
   const hasComma = cursor.moveTo(phrase.end).acceptKind('comma');
   const needsPrice = isUnpricedMaterial(phrase) || isUnpricedLabour(phrase);
   if (cursor.isAt('total') && (hasComma || !needsPrice)) return false;
 
   const link = NUMBER_LINK_TERMS.find((term) => cursor.accept(term));
+  if (endsWithCurrency && !hasComma && cursor.matches(acceptPossibleCents)) return true;
   const isUnread = !next || cursor.index < next.start || (next.kind === 'note' && link === 'range');
   return isUnread && isAtAmount(cursor);
 }

@@ -1,8 +1,8 @@
 import type { Cursor } from '../cursor';
-import { parseSpokenNumber, type SpokenNumber } from '../numbers/spokenNumber';
+import type { SpokenNumber } from '../numbers/spokenNumber';
+import { readBareNumber, readTrailingNumber } from './bareNumber';
 import { readTrailingFraction } from './count';
-import { isAtCountedWord, isAtCurrencyPrefix, isAtMeasure, isAtNoun } from './lookahead';
-import { readMaterialName } from './materialName';
+import { isAtCountedWord, isAtCurrencyPrefix } from './lookahead';
 
 const MAX_LINK_WORDS = 3;
 
@@ -17,37 +17,6 @@ export function skipLinks(cursor: Cursor): void {
 /** "an hour", unless it starts "an hour and a half". */
 export function acceptPerHour(cursor: Cursor): boolean {
   return cursor.accept('perHour') && !cursor.matches(readTrailingFraction);
-}
-
-/** A name and the start of its price, which prove that the number before them is a quantity. */
-export function acceptPricedName(cursor: Cursor): boolean {
-  if (!readMaterialName(cursor) || !cursor.accept('at')) return false;
-  return cursor.isAt('currency') || cursor.number !== undefined;
-}
-
-/** In "rate forty two sockets" the "two" could count the sockets; in "forty-two" it cannot. */
-function endsWithSeparateWord(cursor: Cursor, start: number): boolean {
-  const end = cursor.index;
-  return end - start > 1 && !cursor.getText({ start: end - 2, end }).includes('-');
-}
-
-/**
- * A number with no unit of its own. Its last word is left for the next phrase if that needs one:
- * "rate forty two hours" is a rate of 40 and two hours.
- */
-export function readBareNumber(cursor: Cursor): SpokenNumber | undefined {
-  const start = cursor.index;
-  let number = cursor.readNumber();
-  if (!number) return undefined;
-  if (number.end - start > 1 && (isAtMeasure(cursor) || cursor.matches(acceptPricedName))) {
-    if (cursor.isAtAny(['currency', 'cent', 'percent'])) return undefined;
-    number = parseSpokenNumber(cursor.tokens.slice(start, number.end - 1), 0);
-    if (!number) return undefined;
-    cursor.moveTo(start + number.end);
-  } else if (isAtNoun(cursor) && endsWithSeparateWord(cursor, start)) {
-    return undefined;
-  }
-  return number.decimalCount > 2 || isAtMeasure(cursor) ? undefined : number;
 }
 
 /** "20%", "venti per cento". */
@@ -65,7 +34,7 @@ function readTrailingCents(cursor: Cursor, isRate: boolean): number | undefined 
 
   cursor.accept('and');
   const isZeroPadded = cursor.token?.key.startsWith('0');
-  const number = cursor.readNumber();
+  const number = readTrailingNumber(cursor);
   if (!number || number.decimalCount > 0 || number.value > 99) return undefined;
   if (cursor.accept('cent')) return number.value;
   if (isAtCountedWord(cursor) || (!isRate && cursor.matches(acceptPerHour))) return undefined;

@@ -1,14 +1,8 @@
 import type { Cursor } from '../cursor';
 import type { PhraseContent } from '../phrase';
 import type { VoiceDiscount } from '../types';
-import {
-  acceptPerHour,
-  acceptPricedName,
-  readBareNumber,
-  readMoney,
-  readPercentage,
-  skipLinks,
-} from './amount';
+import { acceptPerHour, readMoney, readPercentage, skipLinks } from './amount';
+import { acceptPricedName, readBareNumber } from './bareNumber';
 import { isAtCountedWord } from './lookahead';
 
 /** "10%", "15 euro". */

@@ -2,9 +2,10 @@ import Big from 'big.js';
 import type { Cursor } from '../cursor';
 import type { SpokenNumber } from '../numbers/spokenNumber';
 import { isAttached } from '../tokenizer';
-import { acceptPerHour, readBareNumber, skipLinks } from './amount';
+import { acceptPerHour, skipLinks } from './amount';
+import { readBareNumber, readTrailingNumber } from './bareNumber';
 import { readCount, readFraction, readTrailingFraction } from './count';
-import { isAtCountedWord, isAtFraction } from './lookahead';
+import { isAtCountedWord, isAtFraction, isAtNoun } from './lookahead';
 
 const CLOCK_FORMAT = /^(\d{1,2}):([0-5]\d)$/;
 
@@ -19,15 +20,23 @@ function isAmbiguousHourCount(number: SpokenNumber | undefined): boolean {
   return hundredths < 60 && hundredths % 25 !== 0;
 }
 
+/** "di viaggio", "testing". */
+function acceptActivity(cursor: Cursor): boolean {
+  cursor.accept('of');
+  return cursor.isAt('labourKind') || isAtNoun(cursor);
+}
+
 /** The minutes after the hours: "e 15", "and 15 minutes", or the "30m" of "1h30m". */
 function readTrailingMinutes(cursor: Cursor): number | undefined {
   const isCompact = cursor.tokens[cursor.index - 1]?.key === 'h';
   const hasComma = cursor.acceptKind('comma');
   cursor.accept('and');
   const isJoined = isAttached(cursor.tokens, cursor.index);
-  const number = isAtFraction(cursor) ? undefined : cursor.readNumber();
+  const number = isAtFraction(cursor) ? undefined : readTrailingNumber(cursor);
   if (!number || number.decimalCount > 0 || number.value > 59) return undefined;
-  if (cursor.accept('minute')) return number.value;
+  // In "2 ore, 30 minuti di viaggio" the minutes are an entry of their own.
+  if (cursor.accept('minute'))
+    return hasComma && cursor.matches(acceptActivity) ? undefined : number.value;
   if (hasComma) return undefined;
 
   if (isCompact && cursor.token?.key === 'm') {

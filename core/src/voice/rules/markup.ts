@@ -1,6 +1,7 @@
 import type { Cursor } from '../cursor';
 import type { PhraseContent } from '../phrase';
-import { acceptPerHour, readBareNumber, readPercentage, skipLinks } from './amount';
+import { acceptPerHour, readPercentage, skipLinks } from './amount';
+import { readBareNumber } from './bareNumber';
 
 function acceptScope(cursor: Cursor): boolean {
   return cursor.accept('onMaterials') || cursor.accept('onEverything');

@@ -1,7 +1,8 @@
 // Numbers that are no part of the job's value: times, dates, addresses, phone numbers.
 import type { Cursor } from '../cursor';
 import { NOTE, type PhraseContent } from '../phrase';
-import { acceptPerHour, acceptPricedName, readMoney, readPercentage } from './amount';
+import { acceptPerHour, readMoney, readPercentage } from './amount';
+import { acceptPricedName } from './bareNumber';
 import { readTrailingFraction } from './count';
 import { isAtCountedWord, isAtMeasure, isAtNoun, isAtNumeral } from './lookahead';
 

@@ -33,6 +33,7 @@ function VoiceEntry({ form }: { form: JobForm }) {
         onChangeText={dictation.typeText}
         error={draft.isTooLong ? getValidationMessage('longTextTooLong') : undefined}
         multiline
+        numberOfLines={4}
       />
       <MicrophoneButton dictation={dictation} />
       {preview.changes.length === 0 ? <ExamplePhrases /> : <ChangeList voiceEntry={voiceEntry} />}
