@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type { DiscountType } from '../records/types';
-import { roundToCents } from './lineAmounts';
+import { ONE_PERCENT, roundToCents } from './lineAmounts';
 
 const ROUND_DOWN_STEP_CENTS = 500;
 
@@ -25,7 +25,9 @@ export function calculateDiscount(
       return { discount: 0, isDiscountCapped: false };
     case 'percent':
       return {
-        discount: roundToCents(Big(subtotal).times(Math.min(discountValue, 100)).times('0.01')),
+        discount: roundToCents(
+          Big(subtotal).times(Math.min(discountValue, 100)).times(ONE_PERCENT),
+        ),
         isDiscountCapped: discountValue > 100,
       };
     case 'fixed':

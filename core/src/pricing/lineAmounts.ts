@@ -1,5 +1,10 @@
 import Big from 'big.js';
 
+// big.js would parse a literal operand again in every operation.
+const MINUTES_PER_HOUR = Big(60);
+const ONE_HUNDRED = Big(100);
+export const ONE_PERCENT = Big('0.01');
+
 export interface LabourPricing {
   minutes: number;
   rateCents?: number;
@@ -23,13 +28,13 @@ export function calculateLabourAmount(entry: LabourPricing, jobRateCents: number
   return roundToCents(
     Big(entry.minutes)
       .times(entry.rateCents ?? jobRateCents)
-      .div(60),
+      .div(MINUTES_PER_HOUR),
   );
 }
 
 /** The marked-up price of one unit in cents, unrounded, so that it multiplies out to a line's amount. */
 export function calculateSellingPrice({ unitCostCents, markupPct }: UnitPricing): Big {
-  return Big(markupPct).plus(100).times(unitCostCents).times('0.01');
+  return Big(markupPct).plus(ONE_HUNDRED).times(unitCostCents).times(ONE_PERCENT);
 }
 
 export function calculateMaterialAmount(line: MaterialPricing): number {

@@ -1,6 +1,6 @@
 import type { JobLines, TableName, TableRows, Tables } from '../stores/recordStore';
 import { UserError } from '../utils/UserError';
-import { getStorageKey, type RowWrite } from './rowStorage';
+import type { RowWrite, StoredTableName } from './rowStorage';
 
 /** Resolves with the lines of each job, without the jobs whose stored lines are unreadable. */
 type JobLinesReader = (jobIds: string[]) => Promise<Map<string, JobLines>>;
@@ -9,7 +9,9 @@ type JobLinesReader = (jobIds: string[]) => Promise<Map<string, JobLines>>;
 export class Transaction {
   /** Whether a record was queued for sync. */
   hasEdits = false;
-  private readonly writesByKey = new Map<string, RowWrite>();
+  /** One for each row, in the order in which the rows were first written. */
+  private readonly writes: RowWrite[] = [];
+  private readonly writesByTable: Partial<Record<StoredTableName, Map<string, RowWrite>>> = {};
   private readonly linesByJobId = new Map<string, JobLines>();
 
   constructor(
@@ -21,7 +23,7 @@ export class Transaction {
   ) {}
 
   getRow<T extends TableName>(table: T, id: string): TableRows[T] | undefined {
-    const write = this.writesByKey.get(getStorageKey({ table, id }));
+    const write = this.writesByTable[table]?.get(id);
     return write ? (write.value as TableRows[T] | undefined) : this.initialTables[table].get(id);
   }
 
@@ -57,11 +59,22 @@ export class Transaction {
     this.stageWrite({ table: 'jobLines', id: jobId, value: lines, groupId: jobId });
   }
 
-  listWrites(): RowWrite[] {
-    return [...this.writesByKey.values()];
+  listWrites(): readonly RowWrite[] {
+    return this.writes;
+  }
+
+  listWrittenIds(table: StoredTableName): string[] {
+    return [...(this.writesByTable[table]?.keys() ?? [])];
   }
 
   private stageWrite(write: RowWrite): void {
-    this.writesByKey.set(getStorageKey(write), write);
+    const writesById = (this.writesByTable[write.table] ??= new Map<string, RowWrite>());
+    const earlierWrite = writesById.get(write.id);
+    if (earlierWrite) {
+      Object.assign(earlierWrite, write);
+    } else {
+      writesById.set(write.id, write);
+      this.writes.push(write);
+    }
   }
 }

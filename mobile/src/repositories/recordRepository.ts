@@ -5,6 +5,7 @@ import {
   type RecordByEntity,
   type RecordChange,
 } from '@mastrino/core';
+import { union } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { RecordReference } from '../stores/recordStore';
 import { upsertById } from '../utils/collections';
@@ -113,10 +114,8 @@ export function tombstoneRecord(
 
 /** Recomputes the cached figures of every job that the transaction changed. Queues nothing. */
 export function refreshJobTotals(transaction: Transaction): void {
-  const jobWrites = transaction
-    .listWrites()
-    .filter(({ table }) => table === 'job' || table === 'jobLines');
-  for (const jobId of new Set(jobWrites.map(({ id }) => id))) {
+  const jobIds = union(transaction.listWrittenIds('job'), transaction.listWrittenIds('jobLines'));
+  for (const jobId of jobIds) {
     const job = transaction.getRow('job', jobId);
     if (!job) continue; // A pull can deliver lines before their job.
 

@@ -76,9 +76,10 @@ async function writeBatch(storage: KeyValueStorage, batch: readonly RowWrite[]):
   const deletedKeys = batch.filter((row) => row.value === undefined).map(getStorageKey);
   if (deletedKeys.length === batch.length) return storage.removeMany(deletedKeys);
 
-  await storage.setMany(
-    Object.fromEntries(batch.map((row) => [getStorageKey(row), JSON.stringify(row.value ?? null)])),
-  );
+  // Without a prototype, the engine treats the object as a hash table from its first key.
+  const jsonByKey = Object.create(null) as Record<string, string>;
+  for (const row of batch) jsonByKey[getStorageKey(row)] = JSON.stringify(row.value ?? null);
+  await storage.setMany(jsonByKey);
   // The batch is already stored; a failure here only leaves unused keys.
   if (deletedKeys.length > 0) await storage.removeMany(deletedKeys).catch(noop);
 }

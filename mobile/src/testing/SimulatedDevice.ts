@@ -14,7 +14,7 @@ function copyAsJson<Value>(value: Value): Value {
 }
 
 /** The server's real sync logic for one account, in memory and without HTTP. */
-export async function createSimulatedServer() {
+export async function createSimulatedServer(pageLimits: { maxRecords?: number } = {}) {
   const database = new InMemoryDatabase();
   const repositories = createInMemoryRepositories(database);
   await repositories.auth.createUser({
@@ -23,6 +23,9 @@ export async function createSimulatedServer() {
     passwordHash: '',
     trialStartedAt: 0,
   });
+  const { readChanges } = repositories.sync;
+  repositories.sync.readChanges = (userId, since, limits) =>
+    readChanges(userId, since, { ...limits, ...pageLimits });
   const service = createSyncService({ repositories, getNow: () => 1 });
   const endpoint: SyncEndpoint = {
     pushOps: (request) => service.pushOps(USER_ID, copyAsJson(request)),

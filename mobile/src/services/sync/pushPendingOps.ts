@@ -10,6 +10,7 @@ import {
 import type { Transaction } from '../../repositories/Transaction';
 import type { PendingOp } from '../../stores/recordStore';
 import { groupByKey } from '../../utils/collections';
+import { runDuringRequest } from './runDuringRequest';
 import { readCheckpoint, updateCheckpoint, type SyncContext } from './syncContext';
 
 /** The 15 s timeout allows 480,000 bytes at 256 kbit/s; the rest is left for latency. */
@@ -22,8 +23,9 @@ function orderByJob(pendingOps: Iterable<PendingOp>): PendingOp[] {
   return [...groupByKey(pendingOps, (op) => getOwningJobId(op) ?? op.id).values()].flat();
 }
 
-/** Builds the ops of as many `candidates` as fit in one request. */
-async function buildBatch(transaction: Transaction, candidates: PendingOp[]) {
+/** Removes from `unsentOps` as many as fit in one request, and resolves with their records. */
+async function takeBatch(transaction: Transaction, unsentOps: PendingOp[]): Promise<SyncOp[]> {
+  const candidates = unsentOps.slice(0, MAX_OPS_PER_PUSH);
   await loadOwningJobLines(transaction, candidates);
   const ops: SyncOp[] = [];
   let consumedCount = 0;
@@ -48,7 +50,8 @@ async function buildBatch(transaction: Transaction, candidates: PendingOp[]) {
     }
     consumedCount += 1;
   }
-  return { ops, consumedCount };
+  unsentOps.splice(0, consumedCount);
+  return ops;
 }
 
 async function applyPushResponse(
@@ -72,17 +75,29 @@ async function applyPushResponse(
   if (cursor !== undefined) updateCheckpoint(transaction, { cursor });
 }
 
-/** Sends each op that is queued now, once. A rejected op stays queued with the server's message. */
+/**
+ * Sends each op that is queued now, once. A rejected op stays queued with the server's message.
+ * During each request, it stores the previous response and reads the next batch.
+ */
 export async function pushPendingOps({ database, pushOps }: SyncContext): Promise<void> {
-  const pendingOps = orderByJob(database.getTables().pendingOp.values());
-  let nextIndex = 0;
-  while (nextIndex < pendingOps.length) {
-    const candidates = pendingOps.slice(nextIndex, nextIndex + MAX_OPS_PER_PUSH);
-    const { ops, consumedCount } = await database.runTransaction((transaction) =>
-      buildBatch(transaction, candidates),
-    );
-    const response = await pushOps({ ops, since: readCheckpoint(database).cursor });
-    await database.runTransaction((transaction) => applyPushResponse(transaction, ops, response));
-    nextIndex += consumedCount;
+  const unsentOps = orderByJob(database.getTables().pendingOp.values());
+  const readBatch = async () =>
+    unsentOps.length > 0
+      ? database.runTransaction((transaction) => takeBatch(transaction, unsentOps))
+      : undefined;
+
+  let since = readCheckpoint(database).cursor;
+  let storeLastResponse = () => Promise.resolve();
+  let nextBatch = await readBatch();
+  while (nextBatch) {
+    const ops = nextBatch;
+    const response = await runDuringRequest(pushOps({ ops, since }), async () => {
+      await storeLastResponse();
+      nextBatch = await readBatch();
+    });
+    since = response.cursor ?? since;
+    storeLastResponse = () =>
+      database.runTransaction((transaction) => applyPushResponse(transaction, ops, response));
   }
+  await storeLastResponse();
 }

@@ -62,6 +62,13 @@ describe('the cursor', () => {
     expect(pullChanges).not.toHaveBeenCalledWith(0);
     expect(newPhone.readRecords()).toEqual(phone.readRecords());
   });
+
+  it('skips the records that a push of several batches has just sent', async () => {
+    await createClients(phone, 100, 'x'.repeat(10_000));
+    const pullChanges = jest.fn(server.pullChanges);
+    await phone.runSync({ pullChanges });
+    expect(await pullChanges.mock.results[0].value).toMatchObject({ changes: [] });
+  });
 });
 
 describe('conflicts', () => {

@@ -1,6 +1,8 @@
+import type { PullResponse } from '@mastrino/core';
 import { applyPulledChanges } from './applyPulledChanges';
 import { enqueueAllRecords } from './enqueueAllRecords';
 import { pushPendingOps } from './pushPendingOps';
+import { runDuringRequest } from './runDuringRequest';
 import { readCheckpoint, updateCheckpoint, type SyncContext } from './syncContext';
 
 /** The server lost whatever came after its backup, so this device sends all it has and starts over. */
@@ -16,22 +18,25 @@ async function recoverFromServerRestore(
 }
 
 /** Stores the cursor with each page, so an interrupted pull resumes where it stopped. */
-async function pullAllPages(context: SyncContext): Promise<void> {
-  let hasMore = true;
-  while (hasMore) {
-    const checkpoint = readCheckpoint(context.database);
-    const page = await context.pullChanges(checkpoint.cursor);
-    const { cursor, databaseGeneration } = page;
+function storePage({ database }: SyncContext, page: PullResponse): Promise<void> {
+  const { changes, cursor, databaseGeneration } = page;
+  return database.runTransaction(async (transaction) => {
+    await applyPulledChanges(transaction, changes);
+    updateCheckpoint(transaction, { cursor, databaseGeneration });
+  });
+}
 
-    if (checkpoint.databaseGeneration && checkpoint.databaseGeneration !== databaseGeneration) {
-      await recoverFromServerRestore(context, databaseGeneration);
-      continue;
+async function pullAllPages(context: SyncContext): Promise<void> {
+  const { database, pullChanges } = context;
+  let page = await pullChanges(readCheckpoint(database).cursor);
+  while (true) {
+    const knownGeneration = readCheckpoint(database).databaseGeneration;
+    if (knownGeneration && knownGeneration !== page.databaseGeneration) {
+      await recoverFromServerRestore(context, page.databaseGeneration);
+      return pullAllPages(context);
     }
-    await context.database.runTransaction(async (transaction) => {
-      await applyPulledChanges(transaction, page.changes);
-      updateCheckpoint(transaction, { cursor, databaseGeneration });
-    });
-    hasMore = page.hasMore;
+    if (!page.hasMore) return storePage(context, page);
+    page = await runDuringRequest(pullChanges(page.cursor), () => storePage(context, page));
   }
 }
 

@@ -11,6 +11,13 @@ import { readJobDetails } from '../jobs/jobDetails';
 import { completeJob, deleteJob } from '../jobs/jobLifecycle';
 import { saveSettings } from '../settings';
 
+// Small batches and pages make syncs of several requests common.
+jest.mock('@mastrino/core', () => ({
+  ...jest.requireActual('@mastrino/core'),
+  MAX_OPS_PER_PUSH: 4,
+}));
+const PAGE_LIMITS = { maxRecords: 4 };
+
 const RUN_COUNT = Number(process.env.SIMULATION_RUN_COUNT ?? 300);
 const INITIAL_CLOCKS = [5_000_000, 5_000_000, 1_400_000];
 
@@ -75,7 +82,7 @@ type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : nev
 
 /** Plays `steps`, expects the devices to converge, and returns the result with every saved version. */
 async function runSimulation(steps: Step[]) {
-  const server = await createSimulatedServer();
+  const server = await createSimulatedServer(PAGE_LIMITS);
   const devices = await Promise.all(
     INITIAL_CLOCKS.map((now) => SimulatedDevice.create(server, now)),
   );
