@@ -32,6 +32,6 @@ export function ClientExportButtons({ clientId }: { clientId: string }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
   button: { flexGrow: 1 },
 });

@@ -29,8 +29,8 @@ export function ExportProgressDialog({ activeExport }: { activeExport: ActiveExp
           <View>
             <ProgressBar
               // A new bar starts empty, where the old one would animate backwards.
-              key={`${stage}-${fraction === undefined}`}
-              indeterminate={fraction === undefined}
+              key={`${stage}-${!fraction}`}
+              indeterminate={!fraction}
               progress={fraction}
               style={styles.bar}
             />

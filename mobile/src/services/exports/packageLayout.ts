@@ -1,4 +1,5 @@
 import type { Attachment } from '@mastrino/core';
+import { getExtension } from '../attachments/fileTypes';
 import type { DocumentLocale } from '../documents/documentLocale';
 import type { DocumentSnapshot } from '../documents/documentSnapshot';
 import type { JobDetails } from '../jobs/jobDetails';
@@ -35,12 +36,6 @@ export function getDocumentStem(
   return `${locale.t('documents.title')} - ${clientSegment} - ${formatPeriodSegment(snapshot.period)}`;
 }
 
-/** The extension follows the content type, so the file opens whatever its name was. */
-function getAttachmentExtension({ mime }: Attachment): string {
-  const subtype = /\/(\w+)/.exec(mime)?.[1] ?? 'bin';
-  return subtype === 'jpeg' ? '.jpg' : `.${subtype}`;
-}
-
 /** Names each file "2027-01-08 Counter sockets - photo.jpg". */
 function listAttachments({ jobs }: DocumentSnapshot, { t }: DocumentLocale): PackagedAttachment[] {
   const allocateName = createNameAllocator();
@@ -49,7 +44,7 @@ function listAttachments({ jobs }: DocumentSnapshot, { t }: DocumentLocale): Pac
     return job.attachments.map((attachment) => {
       const name = sanitizeSegment(attachment.fileName.replace(/\.[a-z][a-z\d]{1,3}$/i, ''));
       const stem = name ? `${jobSegment} - ${name}` : jobSegment;
-      return { attachment, job, fileName: allocateName(stem, getAttachmentExtension(attachment)) };
+      return { attachment, job, fileName: allocateName(stem, `.${getExtension(attachment.mime)}`) };
     });
   });
 }
