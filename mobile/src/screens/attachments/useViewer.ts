@@ -3,11 +3,10 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmDeletion } from '../../components/ConfirmationDialog';
 import type { JobForm } from '../../forms/jobForm';
-import { useAdapters } from '../../hooks/useAdapters';
+import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { isPdf } from '../../services/attachments/fileTypes';
 import type { AttachmentContent } from '../../services/jobs/jobContent';
-import { UserError } from '../../utils/UserError';
 import { useAttachmentFile } from './useAttachmentFile';
 import { useAttachmentList } from './useAttachmentList';
 import { useDownload } from './useDownload';
@@ -16,27 +15,22 @@ export type ViewerController = ReturnType<typeof useViewer>;
 
 export function useViewer(form: JobForm, initialAttachment: AttachmentContent) {
   const { t } = useTranslation();
-  const { documentViewer } = useAdapters();
+  const { attachments } = useAccount();
   const { items, removeItem } = useAttachmentList(form);
   const [attachment, setAttachment] = useState(initialAttachment);
   const index = items.findIndex(({ id }) => id === attachment.id);
   const file = useAttachmentFile(attachment);
   const download = useDownload(attachment.id);
-  const pdfUri = isPdf(attachment) ? file.uri : undefined;
-
-  const { run: openPdf } = useAsyncAction((uri: string) =>
-    documentViewer.openPdf(uri, attachment.fileName).catch((cause: unknown) => {
-      throw new UserError('attachments.noPdfViewer', {}, { cause });
-    }),
-  );
+  const isLocalPdf = isPdf(attachment) && file.uri !== undefined;
+  const { run: openPdf } = useAsyncAction(() => attachments.openPdf(attachment));
 
   // The PDF whose thumbnail was tapped opens by itself, once. One reached by swiping does not.
   const shouldOpenPdf = useRef(true);
   useEffect(() => {
     if (attachment.id !== initialAttachment.id) shouldOpenPdf.current = false;
-    if (!pdfUri || !shouldOpenPdf.current) return;
+    if (!isLocalPdf || !shouldOpenPdf.current) return;
     shouldOpenPdf.current = false;
-    openPdf(pdfUri);
+    openPdf();
   });
 
   const deletion = useAsyncAction(async () => {
@@ -55,7 +49,7 @@ export function useViewer(form: JobForm, initialAttachment: AttachmentContent) {
     file,
     download,
     selectIndex: (newIndex: number) => setAttachment((current) => items[newIndex] ?? current),
-    openPdf: pdfUri === undefined ? undefined : () => openPdf(pdfUri),
+    openPdf: isLocalPdf ? openPdf : undefined,
     deleteAttachment: deletion.run,
   };
 }

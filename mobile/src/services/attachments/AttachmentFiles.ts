@@ -3,8 +3,9 @@ import { difference } from 'es-toolkit/array';
 import { once } from 'es-toolkit/function';
 import type { Adapters } from '../../adapters';
 import type { LocalDatabase } from '../../repositories/LocalDatabase';
+import { sanitizeSegment } from '../exports/fileNames';
 import { isFileNeeded } from './fileRetention';
-import { getExtension } from './fileTypes';
+import { createFileName, getExtension } from './fileTypes';
 
 export type FileOwner = Pick<Attachment, 'id' | 'mime'>;
 
@@ -59,6 +60,15 @@ export class AttachmentFiles {
     const path = this.getPath(attachment);
     await documentFiles.moveFile(cacheFiles.getUri(cachePath), path);
     this.storedPathsById.set(attachment.id, path);
+  }
+
+  /** Other apps show and forward a file under its name on disk. The copy lasts until the next start. */
+  async createNamedPdfCopy(attachment: FileOwner & { fileName: string }): Promise<string> {
+    const { cacheFiles } = this.adapters;
+    const name = createFileName(sanitizeSegment(attachment.fileName), 'pdf');
+    const cachePath = `${this.directory}/${attachment.id}/${name}`;
+    await cacheFiles.copyFile(this.getUri(attachment), cachePath);
+    return cacheFiles.getUri(cachePath);
   }
 
   /** No file is deleted until the returned function is called. */

@@ -1,3 +1,4 @@
+import { UserError } from '../../utils/UserError';
 import type { AttachmentContent } from '../jobs/jobContent';
 import type { AttachmentContext } from './attachmentContext';
 import { AttachmentFiles, type FileOwner } from './AttachmentFiles';
@@ -27,6 +28,8 @@ export interface AttachmentService {
    * with a `FileUnavailableError`, also after an abort.
    */
   ensureLocalFile(attachmentId: string, options?: DownloadOptions): Promise<string>;
+  /** Shows a PDF that is on this device in the phone's viewer. */
+  openPdf(attachment: AttachmentContent): Promise<void>;
   retryUpload(attachmentId: string): Promise<void>;
   /** Aborts all transfers, and resolves once nothing can write any more. */
   stop(): Promise<void>;
@@ -54,7 +57,16 @@ export function startAttachmentService({
     return operation;
   }
 
+  async function openPdf(attachment: AttachmentContent): Promise<void> {
+    // A full disk has no room for the copy, but the stored file still opens.
+    const uri = await files.createNamedPdfCopy(attachment).catch(() => files.getUri(attachment));
+    await options.adapters.documentViewer.openPdf(uri).catch((cause: unknown) => {
+      throw new UserError('attachments.noPdfViewer', {}, { cause });
+    });
+  }
+
   return {
+    openPdf,
     importFiles: (...args) => runOperation(() => importFiles(context, ...args)),
     rotatePicture: (picture) => runOperation(() => rotatePicture(context, picture)),
     ensureLocalFile: (...args) => runOperation(() => ensureLocalFile(context, ...args)),
