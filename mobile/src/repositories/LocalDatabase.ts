@@ -8,10 +8,10 @@ import { upgradeStorageFormat } from './migrations';
 import { refreshJobTotals } from './recordRepository';
 import {
   getStorageKey,
-  listRowAddresses,
+  listRowKeys,
+  parseStorageKey,
   readRows,
   writeRows,
-  type RowAddress,
   type StoredRow,
 } from './rowStorage';
 import { Transaction } from './Transaction';
@@ -29,10 +29,8 @@ export class LocalDatabase {
   static async open(storage: KeyValueStorage, getNow = () => Date.now()): Promise<LocalDatabase> {
     await upgradeStorageFormat(storage);
     const database = new LocalDatabase(storage, getNow);
-    const addresses = await listRowAddresses(storage);
-    database.publishRows(
-      await database.loadRows(addresses.filter(({ table }) => table !== 'jobLines')),
-    );
+    const { tableKeys } = await listRowKeys(storage);
+    database.publishRows(await database.loadRows(tableKeys));
     return database;
   }
 
@@ -42,8 +40,8 @@ export class LocalDatabase {
 
   /** Includes the jobs whose lines a pull has delivered ahead of the job itself. */
   async listJobIdsWithLines(): Promise<string[]> {
-    const addresses = await listRowAddresses(this.storage);
-    return addresses.filter(({ table }) => table === 'jobLines').map(({ id }) => id);
+    const { jobLinesKeys } = await listRowKeys(this.storage);
+    return jobLinesKeys.map((key) => parseStorageKey(key).id);
   }
 
   /** Runs `body` with exclusive access and then stores its writes. If `body` throws, nothing is stored. */
@@ -78,8 +76,8 @@ export class LocalDatabase {
     }
   }
 
-  private async loadRows(addresses: RowAddress[]): Promise<StoredRow[]> {
-    const { rows, unreadableKeys } = await readRows(this.storage, addresses);
+  private async loadRows(keys: string[]): Promise<StoredRow[]> {
+    const { rows, unreadableKeys } = await readRows(this.storage, keys);
     if (unreadableKeys.length > 0) {
       this.store.setState((state) => ({
         unreadableKeys: union(state.unreadableKeys, unreadableKeys),
@@ -89,13 +87,13 @@ export class LocalDatabase {
   }
 
   private async loadJobLines(jobIds: string[]): Promise<Map<string, JobLines>> {
-    const addresses = jobIds.map((id) => ({ table: 'jobLines', id }) as const);
-    const rows = await this.loadRows(addresses);
+    const getKey = (jobId: string) => getStorageKey({ table: 'jobLines', id: jobId });
+    const rows = await this.loadRows(jobIds.map(getKey));
     const linesByJobId = new Map(rows.map(({ id, value }) => [id, value as JobLines]));
     const { unreadableKeys } = this.store.getState();
-    for (const address of addresses) {
-      if (linesByJobId.has(address.id) || unreadableKeys.includes(getStorageKey(address))) continue;
-      linesByJobId.set(address.id, { labourEntries: [], materialLines: [] });
+    for (const jobId of jobIds) {
+      if (linesByJobId.has(jobId) || unreadableKeys.includes(getKey(jobId))) continue;
+      linesByJobId.set(jobId, { labourEntries: [], materialLines: [] });
     }
     return linesByJobId;
   }

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit/array';
+import { chunk, partition } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
 import type { KeyValueStorage } from '../adapters/keyValueStorage';
 import type { TableName } from '../stores/recordStore';
@@ -29,22 +29,28 @@ export function getStorageKey({ table, id }: RowAddress): string {
   return `${table}/${id}`;
 }
 
-export async function listRowAddresses(storage: KeyValueStorage): Promise<RowAddress[]> {
-  const keys = await storage.getAllKeys();
-  return keys.flatMap((key) => {
-    const [table, id] = key.split('/');
-    return id ? { table: table as StoredTableName, id } : [];
-  });
+export function parseStorageKey(key: string): RowAddress {
+  const separatorIndex = key.indexOf('/');
+  return {
+    table: key.slice(0, separatorIndex) as StoredTableName,
+    id: key.slice(separatorIndex + 1),
+  };
+}
+
+export async function listRowKeys(storage: KeyValueStorage) {
+  const rowKeys = (await storage.getAllKeys()).filter((key) => key.includes('/'));
+  const [jobLinesKeys, tableKeys] = partition(rowKeys, (key) => key.startsWith('jobLines/'));
+  return { jobLinesKeys, tableKeys };
 }
 
 /** Omits the rows that don't exist, and lists the keys of those that are not valid JSON. */
-export async function readRows(storage: KeyValueStorage, addresses: readonly RowAddress[]) {
+export async function readRows(storage: KeyValueStorage, keys: readonly string[]) {
   const rows: StoredRow[] = [];
   const unreadableKeys: string[] = [];
-  for (const batch of chunk(addresses, MAX_KEYS_PER_BATCH)) {
-    const jsonByKey = await storage.getMany(batch.map(getStorageKey));
-    for (const { table, id } of batch) {
-      const key = getStorageKey({ table, id });
+  async function readBatch(batchKeys: string[]) {
+    const jsonByKey = await storage.getMany(batchKeys);
+    for (const key of batchKeys) {
+      const { table, id } = parseStorageKey(key);
       try {
         const value: unknown = JSON.parse(jsonByKey[key] ?? 'null');
         if (value !== null) rows.push({ table, id, value });
@@ -53,6 +59,8 @@ export async function readRows(storage: KeyValueStorage, addresses: readonly Row
       }
     }
   }
+  // The storage reads the later batches on its own thread while the earlier ones are parsed.
+  await Promise.all(chunk(keys, MAX_KEYS_PER_BATCH).map(readBatch));
   return { rows, unreadableKeys };
 }
 

@@ -7,11 +7,16 @@ import {
   TestClient,
   type ServerData,
 } from '@mastrino/server/testing/harness';
-import { createApiClient } from '../services/api/apiClient';
+import { createApiClient, type ApiClient } from '../services/api/apiClient';
 import type { SyncEndpoint } from './SimulatedDevice';
 
 /** The production server in a process of its own, on PostgreSQL and a media directory. */
 export class DeployedServer {
+  /** The app's HTTP client, which follows `url` across restarts. */
+  readonly syncClient: Pick<ApiClient, 'pushOps' | 'pullChanges'> = {
+    pushOps: (context, request) => createApiClient(this.url).pushOps(context, request),
+    pullChanges: (context, since) => createApiClient(this.url).pullChanges(context, since),
+  };
   private process!: ServerProcess;
 
   private constructor(public data: ServerData) {}
@@ -30,13 +35,11 @@ export class DeployedServer {
     return this.process.url;
   }
 
-  /** A new account, reached through the app's HTTP client. */
-  async createAccount(): Promise<SyncEndpoint & { token: string }> {
+  async createAccount(): Promise<SyncEndpoint> {
     const { token } = (await new TestClient(this.url).createAccount()).session;
     return {
-      token,
-      pushOps: (request) => createApiClient(this.url).pushOps({ token }, request),
-      pullChanges: (since) => createApiClient(this.url).pullChanges({ token }, since),
+      pushOps: (request) => this.syncClient.pushOps({ token }, request),
+      pullChanges: (since) => this.syncClient.pullChanges({ token }, since),
     };
   }
 
