@@ -1,5 +1,7 @@
 import { LIMITS } from '@mastrino/core';
+import { buildAttachment } from '@mastrino/core/testing';
 import { addDemoAttachments } from '@mastrino/dev/demo/demoAttachments';
+import { pushRecords } from '@mastrino/dev/demo/seedAccounts';
 import { pickFiles, takePicture } from '../../support/attachmentSteps';
 import type { TourContext } from '../tour';
 
@@ -36,7 +38,11 @@ async function captureViewer({ phone, t, server, captureScreen }: TourContext): 
   await captureScreen('viewer-pdf');
   await phone.tapElements(t('common.delete'));
   await captureScreen('viewer-delete');
-  await phone.tapElements(t('common.cancel'), t('common.back'));
+  await phone.tapElements(t('common.cancel'), t('attachments.next'));
+  await captureScreen('viewer-not-uploaded');
+  await phone.tapElements(t('common.delete'), t('common.delete'));
+  await phone.expectVisible(t('attachments.position', { position: 4, total: 4 }));
+  await phone.tapElements(t('common.back'));
 }
 
 async function captureAdding({ phone, t, captureScreen }: TourContext): Promise<void> {
@@ -82,11 +88,10 @@ async function captureUploading({ phone, t, captureScreen }: TourContext): Promi
 }
 
 async function captureFullJob({ phone, t, captureScreen }: TourContext): Promise<void> {
-  const photo = await phone.page.screenshot({ type: 'jpeg' });
-  const names = Array.from({ length: 27 }, (_, index) => `IMG_${1001 + index}.jpg`);
-  await pickFiles(phone, Object.fromEntries(names.map((name) => [name, photo])));
+  const names = Array.from({ length: 27 }, (_, index) => `Receipt ${index + 1}.pdf`);
+  await pickFiles(phone, Object.fromEntries(names.map((name) => [name, PDF])));
   await captureScreen('adding');
-  await phone.expectVisible(/“IMG_1027\.jpg”/);
+  await phone.expectVisible(/“Receipt 27\.pdf”/);
   await phone.findField(t('jobEditor.description')).scrollIntoViewIfNeeded();
   await captureScreen('full');
 }
@@ -97,7 +102,10 @@ function revealSection({ phone, t }: Pick<TourContext, 'phone' | 't'>): Promise<
 
 export async function runTour(context: TourContext): Promise<void> {
   const { phone, t, server } = context;
-  await addDemoAttachments(server.url, (await context.signIn()).token);
+  const { token } = await context.signIn();
+  await addDemoAttachments(server.url, token);
+  const notUploaded = buildAttachment({ jobId: 'job-0-0', fileName: 'Meter.jpg', sortIndex: 9 });
+  await pushRecords(server.url, token, [{ entity: 'attachment', record: notUploaded }]);
   await phone.restartApp();
   await phone.expectVisible(t('cloud.state.synced'));
   await captureViewer(context);

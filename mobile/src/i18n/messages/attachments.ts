@@ -16,6 +16,8 @@ export const attachmentsMessages = defineMessages({
     pickFailed:
       'Could not get the files. Check your signal and free storage space, then try again.',
     moreFiles: '{{names}} and {{hiddenCount}} more',
+    someRejected_one: '{{count}} file was not added. See why below the attachments.',
+    someRejected_other: '{{count}} files were not added. See why below the attachments.',
     notAdded_one: '{{names}} was not added.',
     notAdded_other: '{{names}} were not added.',
     rejection: {
@@ -48,7 +50,8 @@ export const attachmentsMessages = defineMessages({
       remote: 'Not on this phone',
     },
     failed: 'Failed',
-    retryUpload: 'Retry uploading {{name}}',
+    retryUpload: 'Retry upload',
+    retryUploadNamed: 'Retry uploading {{name}}',
     previous: 'Previous attachment',
     next: 'Next attachment',
     deleteMessage: 'It is removed from all your devices when you save the job.',
@@ -85,6 +88,9 @@ export const attachmentsMessages = defineMessages({
       'Un lavoro può avere fino a {{maxCount}} allegati. Eliminane uno per aggiungerne un altro.',
     pickFailed: 'Impossibile leggere i file. Controlla il segnale e lo spazio libero, poi riprova.',
     moreFiles: '{{names}} e {{hiddenCount}} in più',
+    someRejected_one: '{{count}} file non è stato aggiunto. Trovi il motivo sotto gli allegati.',
+    someRejected_other:
+      '{{count}} file non sono stati aggiunti. Trovi il motivo sotto gli allegati.',
     notAdded_one: '{{names}} non è stato aggiunto.',
     notAdded_other: '{{names}} non sono stati aggiunti.',
     rejection: {
@@ -117,7 +123,8 @@ export const attachmentsMessages = defineMessages({
       remote: 'Non su questo telefono',
     },
     failed: 'Non caricato',
-    retryUpload: 'Riprova a caricare {{name}}',
+    retryUpload: 'Riprova a caricare',
+    retryUploadNamed: 'Riprova a caricare {{name}}',
     previous: 'Allegato precedente',
     next: 'Allegato successivo',
     deleteMessage: 'Verrà rimosso da tutti i tuoi dispositivi quando salvi il lavoro.',

@@ -59,7 +59,7 @@ export function Thumbnail({ attachment, onPress }: ThumbnailProps) {
       </Touchable>
       {status === 'uploadFailed' && (
         <Touchable
-          aria-label={t('attachments.retryUpload', { name: fileName })}
+          aria-label={t('attachments.retryUploadNamed', { name: fileName })}
           onPress={() => retryUpload()}
           style={[styles.retry, { backgroundColor: colors.errorContainer }]}
         >

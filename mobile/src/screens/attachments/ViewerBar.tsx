@@ -65,7 +65,7 @@ export function ViewerActions({ viewer }: { viewer: ViewerController }) {
         <ActionButton
           variant="tonal"
           icon={RotateCw}
-          label={t('common.retry')}
+          label={t('attachments.retryUpload')}
           onPress={file.retryUpload}
         />
       )}

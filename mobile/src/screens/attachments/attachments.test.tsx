@@ -87,6 +87,13 @@ describe('the editor', () => {
     expect(screen.getByText('“Plan.pdf” was not added. A file can be up to 20 MB.')).toBeVisible();
   });
 
+  it('also shows a toast when only some files were added', async () => {
+    const { adapters } = await openJob();
+    adapters.filePicker.selection['Plan.pdf'] = new Uint8Array();
+    await pressElements(PICK_FILE);
+    expect(screen.getByText(/^1 file was not added/)).toBeOnTheScreen();
+  });
+
   it('names the 31st file', async () => {
     const { adapters } = await openJob(
       Array.from({ length: 29 }, (_, index) => buildAttachment({ id: `attachment-${index}` })),

@@ -55,7 +55,12 @@ export function useAttachmentsSection(editor: EditorSectionProps) {
         onProgress: (index) => setProgress({ position: index + 1, total: files.length }),
       },
     );
-    setRejections(await importing.finally(() => setProgress(undefined)));
+    const newRejections = await importing.finally(() => setProgress(undefined));
+    setRejections(newRejections);
+    // New thumbnails can push the notices off the screen, so a toast points to them.
+    const count = newRejections.length;
+    if (count > 0 && count < files.length)
+      throw new UserError('attachments.someRejected', { count });
   }
 
   const addition = useAsyncAction((source: AttachmentSource) => {
