@@ -18,6 +18,7 @@ async function captureFirstShare({ phone, t, captureScreen }: TourContext): Prom
   await phone.tapElements(t('summaries.confirmSent.confirm'));
   await captureScreen('archived');
   await phone.tapElements(t('common.reopen'));
+  await phone.expectVisible(t('summaries.reopened'));
   await phone.restartApp();
   await phone.tapElements(t('summaries.title'), 'Bar Centrale');
   await captureScreen('reopened');
@@ -33,7 +34,10 @@ async function captureFirstShare({ phone, t, captureScreen }: TourContext): Prom
 async function captureSecondShare({ phone, t, captureScreen }: TourContext): Promise<void> {
   await phone.tapElements(t('summaries.new'), t('summaries.form.create'));
   await captureScreen('form-without-client');
-  await phone.tapElements(t('jobEditor.chooseClient'), 'Bar Centrale');
+  await phone.tapElements(t('jobEditor.chooseClient'), 'Studio Ferri');
+  await phone.waitForSheetToClose();
+  await captureScreen('form-other-months');
+  await phone.tapElements('Studio Ferri', 'Bar Centrale');
   await phone.waitForSheetToClose();
   await captureScreen('form-already-sent');
   await phone.tapElements(t('summaries.form.create'), t('summaries.share.pdf'));
@@ -72,4 +76,6 @@ export async function runTour(context: TourContext): Promise<void> {
   await receiveSummary({ jobIds: [] });
   await phone.expectVisible(t('summaries.noJobsTitle'));
   await captureScreen('no-jobs');
+  await phone.tapElements(t('summaries.changeJobs'), t('common.save'));
+  await captureScreen('form-without-jobs');
 }

@@ -32,6 +32,16 @@ describe.each([
     expect(screen.getByText(/Reopen the summary to send|figures may differ/)).toBeOnTheScreen();
     expect(adapters.shareSheet.sharedFiles).toEqual([]);
   });
+
+  it('shows the paywall after the trial', async () => {
+    const { adapters } = await renderApp({
+      records: buildArchivedRecords(),
+      configureAdapters: ({ apiClient }) => (apiClient.session.trialStartedAt = 0),
+    });
+    await sharePdf(menuSteps);
+    expect(screen.getByText('Restore purchase')).toBeOnTheScreen();
+    expect(adapters.shareSheet.sharedFiles).toEqual([]);
+  });
 });
 
 it('shares a job without the other jobs of its summary', async () => {

@@ -27,7 +27,7 @@ export function SummaryCard({ details: { summary, snapshot } }: { details: Summa
         subtitle={describeCoverage(snapshot, t, formatters)}
       >
         <View style={[styles.status, { backgroundColor: colors[background] }]}>
-          <Typography variant="labelLarge" color={foreground} isCompact testID="summary-status">
+          <Typography variant="labelMedium" color={foreground} isCompact testID="summary-status">
             {t(`summaries.status.${summary.status}`)}
           </Typography>
         </View>
@@ -48,5 +48,5 @@ export function SummaryCard({ details: { summary, snapshot } }: { details: Summa
 }
 
 const styles = StyleSheet.create({
-  status: { paddingHorizontal: SPACING.md, paddingVertical: 6, borderRadius: RADIUS.pill },
+  status: { paddingHorizontal: SPACING.sm, paddingVertical: 6, borderRadius: RADIUS.pill },
 });

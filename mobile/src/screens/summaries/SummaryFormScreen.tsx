@@ -3,9 +3,11 @@ import { useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { BottomBar } from '../../components/BottomBar';
+import { ClientSheet } from '../../components/ClientSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { FieldMessage } from '../../components/FieldFrame';
 import { Screen } from '../../components/Screen';
@@ -25,6 +27,7 @@ export function SummaryFormScreen() {
   const { summaryId, clientId } = useLocalSearchParams<{ summaryId?: string; clientId?: string }>();
   const summary = useTables((tables) => tables.summary.get(summaryId ?? ''));
   const form = useSummaryForm(summary, clientId);
+  const [isChoosingClient, setIsChoosingClient] = useState(false);
   if (summaryId && !summary) return <NotFoundScreen />;
 
   const sections = JOB_GROUP_NAMES.map((groupName) => {
@@ -47,7 +50,7 @@ export function SummaryFormScreen() {
   return (
     <Screen title={t(form.isNew ? 'summaries.new' : 'summaries.changeJobs')}>
       <SectionedList
-        header={<SummaryScopeFields form={form} />}
+        header={<SummaryScopeFields form={form} onPressClient={() => setIsChoosingClient(true)} />}
         sections={sections}
         renderItem={(job) => (
           <SelectableJobRow
@@ -78,7 +81,6 @@ export function SummaryFormScreen() {
         <TotalWithAction
           caption={t('common.jobCount', { count: form.selectedJobs.length })}
           amount={formatMoney(sumJobTotals(form.selectedJobs).total)}
-          testID="selection-total"
         >
           <ActionButton
             icon={Check}
@@ -88,6 +90,13 @@ export function SummaryFormScreen() {
           />
         </TotalWithAction>
       </BottomBar>
+      {isChoosingClient && (
+        <ClientSheet
+          selectedClientId={form.fields.clientId}
+          onSelect={form.selectClient}
+          onClose={() => setIsChoosingClient(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,17 +1,19 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ClientSheet } from '../../components/ClientSheet';
 import { MonthRangeFields } from '../../components/MonthRangeFields';
 import { Notice } from '../../components/Notice';
 import { SelectField } from '../../components/SelectField';
 import { useTables } from '../../hooks/useTables';
 import type { SummaryFormController } from './useSummaryForm';
 
-export function SummaryScopeFields({ form }: { form: SummaryFormController }) {
+interface SummaryScopeFieldsProps {
+  form: SummaryFormController;
+  onPressClient: () => void;
+}
+
+export function SummaryScopeFields({ form, onPressClient }: SummaryScopeFieldsProps) {
   const { t } = useTranslation();
   const { fields, unsentJobsOutsideRange } = form;
   const clientName = useTables((tables) => tables.client.get(fields.clientId)?.name);
-  const [isChoosingClient, setIsChoosingClient] = useState(false);
   return (
     <>
       <SelectField
@@ -20,7 +22,7 @@ export function SummaryScopeFields({ form }: { form: SummaryFormController }) {
         placeholder={t('jobEditor.chooseClient')}
         error={form.clientError}
         isReadOnly={!form.isNew}
-        onPress={() => setIsChoosingClient(true)}
+        onPress={onPressClient}
       />
       <MonthRangeFields range={fields} onChange={form.selectRange} />
       {unsentJobsOutsideRange.length > 0 && (
@@ -30,13 +32,6 @@ export function SummaryScopeFields({ form }: { form: SummaryFormController }) {
             label: t('summaries.form.include'),
             onPress: () => form.setJobsSelected(unsentJobsOutsideRange, true),
           }}
-        />
-      )}
-      {isChoosingClient && (
-        <ClientSheet
-          selectedClientId={fields.clientId}
-          onSelect={form.selectClient}
-          onClose={() => setIsChoosingClient(false)}
         />
       )}
     </>
