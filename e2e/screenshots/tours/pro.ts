@@ -44,6 +44,9 @@ async function capturePaywall({ phone, t, captureScreen }: TourContext): Promise
 
 export async function runTour(context: TourContext): Promise<void> {
   const { phone, t, signIn, captureScreen } = context;
+  await phone.tapElements(t('account.switchToCreate'));
+  await captureScreen('trial-terms');
+  await phone.tapElements(t('account.switchToSignIn'));
   await signIn();
   await captureBadges(context);
   await capturePaywall(context);

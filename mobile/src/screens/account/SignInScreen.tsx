@@ -74,6 +74,11 @@ export function SignInScreen() {
             label={t(isNewAccount ? 'account.create' : 'account.signIn')}
             submission={submission}
           />
+          {isNewAccount && (
+            <Typography variant="bodySmall" color="onSurfaceVariant" style={styles.trialTerms}>
+              {t('pro.trialTerms')}
+            </Typography>
+          )}
           <ActionButton
             variant="tonal"
             label={t(isNewAccount ? 'account.switchToSignIn' : 'account.switchToCreate')}
@@ -104,6 +109,7 @@ export function SignInScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1 },
+  trialTerms: { textAlign: 'center' },
   panel: {
     gap: SPACING.sm,
     padding: SPACING.xl,
