@@ -13,6 +13,8 @@ import {
   buildSnapshot,
   type SnapshotOverrides,
 } from '@mastrino/mobile/src/services/documents/testing/snapshotBuilders';
+import { startHttpServer } from '@mastrino/server';
+import express from 'express';
 import type { Browser } from 'playwright-core';
 import { readPdfPages } from '../support/fileReaders';
 
@@ -120,5 +122,24 @@ describe('a job of 80 lines with a description of 3,000 characters', () => {
 
   it('numbers the pages', () => {
     pages.forEach((text, index) => expect(text).toContain(`${index + 1} / ${pages.length}`));
+  });
+});
+
+describe("the preview's printer", () => {
+  it('runs no script', async () => {
+    const pdf = await renderPdf(browser, 'Static<script>document.write(" scripted")</script>');
+
+    expect(readPdfPages(pdf)).toEqual(['Static']);
+  });
+
+  it('makes no request', async () => {
+    const handleRequest = jest.fn((_request, response) => response.end());
+    const server = await startHttpServer(express().use(handleRequest), 0, '127.0.0.1');
+
+    await renderPdf(browser, `<img src="http://127.0.0.1:${server.port}/">`).finally(() =>
+      server.close(0),
+    );
+
+    expect(handleRequest).not.toHaveBeenCalled();
   });
 });
