@@ -37,7 +37,7 @@ export function useAttachmentsSection(editor: EditorSectionProps) {
   }
 
   async function openCamera(kind: 'photo' | 'scan') {
-    if (await camera.requestPermission()) openRoute({ pathname: '/scan', params: { kind } });
+    if (await camera.requestPermission()) openRoute({ pathname: '/camera', params: { kind } });
     else setIsCameraDenied(true);
   }
 

@@ -7,7 +7,7 @@ const ACCOUNT_ROUTES = [
   'search',
   'jobs/[jobId]',
   'voice',
-  'scan',
+  'camera',
   'attachment-viewer',
   'clients/index',
   'clients/new',
