@@ -7,6 +7,7 @@ export interface ChunkReader {
 }
 
 export interface ChunkWriter {
+  /** The caller may reuse `bytes` once this has resolved. */
   writeChunk(bytes: Uint8Array): Promise<void>;
   /** The file is complete once this has resolved. */
   close(): Promise<void>;
