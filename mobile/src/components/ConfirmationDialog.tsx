@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { create } from 'zustand';
 import { i18n } from '../i18n';
 import { SPACING, useColors } from '../theme';
 import { ActionButton } from './ActionButton';
 import { Typography } from './Typography';
+
+const MAX_HEIGHT_RATIO = 0.8;
 
 interface Confirmation {
   title: string;
@@ -58,6 +60,8 @@ export function confirmDeletion(title: string, message: string): Promise<boolean
 export function ConfirmationDialog() {
   const { t } = useTranslation();
   const colors = useColors();
+  // Not a percentage: on iOS, Paper applies it to an inner view whose parent is as high as the content.
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const request = useConfirmationStore((state) => state.request);
   if (!request) return null;
   return (
@@ -66,7 +70,7 @@ export function ConfirmationDialog() {
         visible
         onDismiss={() => settleRequest(false)}
         testID="confirmation"
-        style={[styles.dialog, { backgroundColor: colors.overlay }]}
+        style={{ maxHeight, backgroundColor: colors.overlay }}
       >
         <Dialog.Title style={styles.title}>{request.title}</Dialog.Title>
         <ScrollView contentContainerStyle={styles.message}>
@@ -92,7 +96,6 @@ export function ConfirmationDialog() {
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%' },
   title: { fontSize: 22, lineHeight: 28 },
   message: { paddingHorizontal: SPACING.xl },
   actions: { flexWrap: 'wrap', rowGap: SPACING.sm, paddingTop: SPACING.xl },

@@ -5,14 +5,29 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useEffect, useRef, type ComponentType, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View, type TextInputProps } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  StyleSheet,
+  View,
+  type TextInputProps,
+  type ViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SPACING, useColors } from '../theme';
+import { SPACING } from '../theme';
 import { confirmDiscard } from './ConfirmationDialog';
 import { IconAction } from './IconAction';
-import { SheetBackdrop } from './SheetBackdrop';
+import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './SheetParts';
 import { InputComponentContext } from './TextField';
 import { Typography } from './Typography';
 
@@ -24,6 +39,8 @@ interface SheetProps {
   hasUnsavedChanges?: boolean;
   /** Gives the sheet a fixed height and no padding, for children that bring their own list. */
   holdsList?: boolean;
+  /** With `holdsList`, the height of the children. By default they fill the screen. */
+  listHeight?: number;
   /** Shown before the close button. */
   actions?: ReactNode;
   /** Hides the title and puts the close button over the children, which bring their own heading. */
@@ -31,7 +48,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-const LIST_SNAP_POINTS = ['100%'];
+const HANDLE_AND_HEADER_HEIGHT = 66;
 
 /**
  * A modal bottom sheet that is open for as long as it is rendered. Its children render in a portal,
@@ -42,14 +59,18 @@ export function Sheet({
   onClose,
   hasUnsavedChanges = false,
   holdsList = false,
+  listHeight,
   actions,
   hasOwnHeading = false,
   children,
 }: SheetProps) {
   const { t } = useTranslation();
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const listSnapPoints = useMemo(
+    () => [listHeight ? HANDLE_AND_HEADER_HEIGHT + listHeight + insets.bottom : '100%'],
+    [listHeight, insets.bottom],
+  );
 
   const requestClose = useCallback(async () => {
     Keyboard.dismiss();
@@ -62,13 +83,15 @@ export function Sheet({
     return () => Keyboard.dismiss();
   }, []);
 
+  const handleBackPress = useEffectEvent(() => {
+    void requestClose();
+    return true;
+  });
+  // Subscribes once, because the latest subscriber gets the event and that must be the top sheet.
   useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      void requestClose();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
-  }, [requestClose]);
+  }, []);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -80,6 +103,14 @@ export function Sheet({
     ),
     [requestClose],
   );
+
+  const dialogProps: ViewProps = {
+    role: 'dialog',
+    'aria-label': title,
+    onAccessibilityEscape: () => void requestClose(),
+    // An unmounted sheet is still on screen while it slides away. A second tap must not reach it.
+    onStartShouldSetResponderCapture: () => modalRef.current === null,
+  };
 
   const header = (
     <View style={[styles.header, hasOwnHeading && styles.overlaidHeader]}>
@@ -111,27 +142,29 @@ export function Sheet({
       onDismiss={() => modalRef.current && onClose()}
       stackBehavior="push"
       accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
       enableDynamicSizing={!holdsList}
-      snapPoints={holdsList ? LIST_SNAP_POINTS : undefined}
+      snapPoints={holdsList ? listSnapPoints : undefined}
       topInset={insets.top + SPACING.lg}
       enablePanDownToClose={!hasUnsavedChanges}
       enableContentPanningGesture={false}
       keyboardBehavior={holdsList ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
       backdropComponent={renderBackdrop}
-      backgroundStyle={[styles.background, { backgroundColor: colors.overlay }]}
-      handleStyle={styles.handle}
-      handleIndicatorStyle={{ backgroundColor: colors.outlineVariant, width: 36 }}
+      containerComponent={SheetContainer}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       <InputComponentContext value={BottomSheetTextInput as ComponentType<TextInputProps>}>
         {holdsList ? (
-          <View role="dialog" aria-modal aria-label={title} style={styles.fill}>
+          <View {...dialogProps} style={styles.fill}>
             {header}
             {children}
           </View>
         ) : (
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View role="dialog" aria-modal aria-label={title}>
+            <View {...dialogProps}>
               {header}
               <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
                 {children}
@@ -146,12 +179,6 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  background: {
-    borderRadius: 0,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-  },
-  handle: { paddingBottom: SPACING.xs },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
