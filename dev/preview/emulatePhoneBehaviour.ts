@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { BackHandler, TextInput } from 'react-native';
 import './preview.css';
 
@@ -10,10 +11,11 @@ function emulateBackButton(): void {
       return { remove: () => handlers.delete(handler) };
     },
   });
-  addEventListener(
-    'keyup',
-    ({ key }) => key === 'Escape' && [...handlers].reverse().some((handler) => handler()),
-  );
+  addEventListener('keyup', ({ key }) => {
+    if (key !== 'Escape') return;
+    const isHandled = [...handlers].reverse().some((handler) => handler());
+    if (!isHandled && router.canGoBack()) router.back();
+  });
 }
 
 /** A browser scrolls even a clipped view to reveal a focused field, which displaces an opening sheet. */
