@@ -33,7 +33,7 @@ export function SectionHeader({ title, amount, isSticky, children }: SectionHead
         {title}
       </Typography>
       {amount !== undefined && (
-        <Typography variant="titleMedium" color="primary" isCompact>
+        <Typography variant="titleMedium" color="primary" isCompact style={styles.amount}>
           {amount}
         </Typography>
       )}
@@ -47,4 +47,5 @@ const styles = StyleSheet.create({
   textOnly: { paddingTop: SPACING.md },
   wrapping: { flexWrap: 'wrap' },
   title: { flexGrow: 1, flexShrink: 1 },
+  amount: { flexShrink: 0 },
 });

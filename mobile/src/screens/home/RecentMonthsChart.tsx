@@ -42,7 +42,7 @@ export function RecentMonthsChart({
   const barSpacing = width / MONTH_COUNT - BAR_WIDTH;
 
   return (
-    <View style={styles.chart}>
+    <View style={[styles.chart, { paddingLeft: barSpacing / 2 }]}>
       <BarChart
         data={columns.map(({ total, isSelected }) => ({
           value: total,
@@ -53,7 +53,7 @@ export function RecentMonthsChart({
         height={BAR_HEIGHT}
         barWidth={BAR_WIDTH}
         spacing={barSpacing}
-        initialSpacing={barSpacing / 2}
+        initialSpacing={0}
         endSpacing={0}
         minHeight={3}
         barBorderRadius={6}
