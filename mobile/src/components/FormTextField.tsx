@@ -27,7 +27,11 @@ export function FormTextField<Values extends FieldValues, Output>({
     <TextField
       ref={field.ref}
       value={field.value}
-      onChangeText={field.onChange}
+      onChangeText={(text) => {
+        field.onChange(text);
+        // A form that validates on blur would keep showing the error of a corrected field.
+        if (fieldState.invalid) field.onBlur();
+      }}
       onBlur={field.onBlur}
       error={getValidationMessage(fieldState.error?.message)}
       {...fieldProps}

@@ -22,6 +22,7 @@ export function TextField({
   suffix,
   onFocus,
   onBlur,
+  selectTextOnFocus,
   ...inputProps
 }: TextFieldProps) {
   const colors = useColors();
@@ -34,6 +35,8 @@ export function TextField({
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         maxFontSizeMultiplier={1.5}
+        // Android also selects the text when a focused input is resized, and the next key erases it.
+        selectTextOnFocus={selectTextOnFocus && !isFocused}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -6,7 +6,7 @@ import {
   buildPriceListItem,
   buildSettings,
 } from '@mastrino/core/testing';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, ScrollView } from 'react-native';
 import {
   advanceTime,
@@ -54,6 +54,30 @@ describe('a new job', () => {
     await fillFields({ Rate: '' });
     await pressElements('Save');
     expect(screen.getByText('Enter the hourly rate')).toBeOnTheScreen();
+  });
+
+  it('drops the error of a rate as soon as it is corrected', async () => {
+    await pressElements('New job');
+    await fillFields({ Rate: '1.250' });
+    fireEvent(getField('Rate'), 'blur');
+    await screen.findByText(/^Thousands or decimals/);
+    await fillFields({ Rate: '1.25' });
+    expect(screen.queryByText(/^Thousands or decimals/)).toBeNull();
+  });
+
+  it('opens once after a double tap', async () => {
+    const button = screen.getByText('New job');
+    act(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await advanceTime();
+    expect(screen.getAllByTestId('job-total', { includeHiddenElements: true })).toHaveLength(1);
+  });
+
+  it('starts empty after another new job was saved', async () => {
+    await pressElements('New job', 'Bar Centrale', '+1 h', 'Save', 'New job');
+    expect(screen.getByTestId('job-total')).toHaveTextContent('€0.00');
   });
 
   it('survives the app being killed', async () => {
@@ -121,6 +145,35 @@ describe('an existing job', () => {
     await pressElements('Add labour');
     await fillFields({ Time: '30 min', 'Rate for these hours': '32,25' });
     expect(screen.getByTestId('line-amount')).toHaveTextContent('€16.13');
+  });
+
+  it('never lengthens an entry with Decrease', async () => {
+    await pressElements('Add labour');
+    await fillFields({ Time: '10 min' });
+    await pressElements('Decrease');
+    expect(getField('Time')).toHaveDisplayValue('10 min');
+  });
+
+  it('turns selectTextOnFocus off once a field is focused', async () => {
+    await pressElements('Add labour');
+    fireEvent(getField('Time'), 'focus');
+    expect(getField('Time')).toHaveProp('selectTextOnFocus', false);
+  });
+
+  it("closes a sheet on VoiceOver's escape gesture", async () => {
+    await pressElements('Add material');
+    fireEvent(getField('Material'), 'accessibilityEscape');
+    await advanceTime();
+    expect(screen.queryByLabelText('Material')).toBeNull();
+  });
+
+  it('captures the touches on a sheet only while it is closing', async () => {
+    await pressElements('More actions');
+    const shouldCaptureTouch =
+      screen.getByLabelText('This job').props.onStartShouldSetResponderCapture;
+    expect(shouldCaptureTouch()).toBe(false);
+    await pressElements('Duplicate');
+    expect(shouldCaptureTouch()).toBe(true);
   });
 
   it('loses a removed line', async () => {

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { calculateLabourAmount, LIMITS, parseDuration, parseRate } from '@mastrino/core';
-import { clamp } from 'es-toolkit/math';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldRow } from '../../components/FieldRow';
@@ -40,11 +39,8 @@ export function LabourEntrySheet({
     minutes && formatDuration(minutes) !== durationText ? `= ${formatDuration(minutes)}` : '';
 
   function setMinutes(value: number) {
-    setFieldValue(
-      form,
-      'minutes',
-      formatDuration(clamp(value, STEP_MINUTES, LIMITS.minutesPerEntry)),
-    );
+    if (value > 0)
+      setFieldValue(form, 'minutes', formatDuration(Math.min(value, LIMITS.minutesPerEntry)));
   }
 
   return (
