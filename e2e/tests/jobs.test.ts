@@ -1,9 +1,21 @@
-import { buildClient, buildPriceListItem } from '@mastrino/core/testing';
+import {
+  buildClient,
+  buildJob,
+  buildLabourEntry,
+  buildPriceListItem,
+} from '@mastrino/core/testing';
+import type { Locator } from 'playwright-core';
 import { addLabour, addMaterial, confirmLine, startJobForNewClient } from '../support/jobSteps';
 import type { Phone } from '../support/Phone';
 import { setUpEnvironment } from '../support/setUpEnvironment';
 
+const SMALL_VIEWPORT = { width: 360, height: 640 };
+
 const environment = setUpEnvironment();
+
+function getBounds(locator: Locator) {
+  return locator.evaluate((element) => element.getBoundingClientRect());
+}
 
 async function enterReferenceJob(): Promise<Phone> {
   const phone = await environment.openPhone(await environment.createAccount());
@@ -80,6 +92,51 @@ it.each([
     );
   },
 );
+
+it.each(['en', 'it'] as const)(
+  'no keystroke of a discount moves the layout of a small phone in %s',
+  async (language) => {
+    const phone = await environment.openPhone(await environment.createAccount(), {
+      language,
+      viewport: SMALL_VIEWPORT,
+    });
+    const { t, page } = phone;
+    await phone.tapElements(t('common.newJob'), '+1 h');
+    await phone.fillFields({ [t('jobEditor.rate')]: '2500' });
+    await phone.tapElements(t('jobEditor.discount.fixedLabel'));
+
+    const presetOffsets = new Set<number>();
+    for (const key of '1.250,505') {
+      await page.keyboard.type(key);
+      const field = await getBounds(phone.findField(t('jobEditor.amount')));
+      presetOffsets.add((await getBounds(phone.findElement('15%'))).top - field.top);
+    }
+    expect(presetOffsets.size).toBe(1);
+  },
+);
+
+it('the calendar of a small phone shows the whole sixth week of a month', async () => {
+  const phone = await environment.openPhone(undefined, { viewport: SMALL_VIEWPORT });
+  await phone.page.clock.setSystemTime('2026-08-10T12:00:00Z');
+  await phone.signIn(await environment.createAccount());
+  await phone.tapElements('New job', 'Today');
+  const lastDay = phone.page.getByTestId('react-native-paper-dates-day-2026-7-31');
+  const { width, height } = await getBounds(lastDay);
+  await lastDay.click({ position: { x: width / 2, y: height - 2 } });
+  await phone.expectVisible('31 Aug 2026');
+});
+
+it("a long client name leaves the client's total whole on Home", async () => {
+  const name = 'Condominio Residenza Le Terrazze del Parco, scala B';
+  const account = await environment.createAccount([
+    { entity: 'client', record: buildClient({ name }) },
+    { entity: 'job', record: buildJob() },
+    { entity: 'labourEntry', record: buildLabourEntry() },
+  ]);
+  const phone = await environment.openPhone(account, { viewport: SMALL_VIEWPORT });
+  const total = phone.findElement(name).locator('..').getByText('€60.00');
+  expect(await total.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
+});
 
 it('a job created on 1 October at 00:30 in Rome is on 1 October in Los Angeles', async () => {
   const account = await environment.createAccount();

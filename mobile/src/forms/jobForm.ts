@@ -32,15 +32,12 @@ export interface DiscountValues {
   fixed: string;
 }
 
-export function parseDiscountValue({ type, percent, fixed }: DiscountValues): ParseResult<number> {
-  switch (type) {
-    case 'none':
-      return { ok: true, value: 0 };
-    case 'percent':
-      return allowEmpty(parseDiscountPct, 0)(percent);
-    case 'fixed':
-      return allowEmpty(parseMoney, 0)(fixed);
-  }
+/** Nothing, or only the decimal mark with which ",50" begins. */
+const BLANK_NUMBER = /^[.,]?$/;
+
+export function parseDiscountValue({ type, ...texts }: DiscountValues): ParseResult<number> {
+  if (type === 'none' || BLANK_NUMBER.test(texts[type].trim())) return { ok: true, value: 0 };
+  return type === 'percent' ? parseDiscountPct(texts.percent) : parseMoney(texts.fixed);
 }
 
 const discountField = z.custom<DiscountValues>().transform((discount, context) => {

@@ -1,4 +1,4 @@
-import type { MaterialPricing, UnitPricing } from '@mastrino/core';
+import { calculateDiscountPct, type MaterialPricing, type UnitPricing } from '@mastrino/core';
 import type { Formatters } from './formatters';
 
 /** "10 m" */
@@ -29,4 +29,15 @@ export function describeMaterialPricing(
 /** "€40.00/h" */
 export function describePricePerUnit(cents: number, unit: string, formatters: Formatters): string {
   return formatters.formatMoney(cents) + (unit && `/${unit}`);
+}
+
+/** A discount as a share of the subtotal. Rounding never makes it read as none or as all of it. */
+export function describeDiscountPct(
+  totals: { subtotal: number; discount: number },
+  { formatPercent }: Formatters,
+): string {
+  const discountPct = calculateDiscountPct(totals);
+  if (discountPct === 0 && totals.discount > 0) return `<${formatPercent(0.01)}`;
+  if (discountPct === 100 && totals.discount < totals.subtotal) return `>${formatPercent(99.99)}`;
+  return formatPercent(discountPct);
 }

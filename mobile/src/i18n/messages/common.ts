@@ -70,7 +70,7 @@ export const commonMessages = defineMessages({
     moreActions: 'Altre azioni',
     discardTitle: 'Scartare le modifiche?',
     discardMessage: 'Quello che hai inserito qui non è stato salvato.',
-    keepEditing: 'Continua',
+    keepEditing: 'Resta qui',
     clearSearch: 'Cancella la ricerca',
     noResults: 'Nessun risultato per “{{query}}”',
     noResultsHint: 'Controlla come è scritto o prova con meno parole.',

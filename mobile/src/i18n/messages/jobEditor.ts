@@ -38,6 +38,7 @@ export const jobEditorMessages = defineMessages({
       percent: 'Percent',
       roundTo: 'Round to {{total}}',
       cappedLabel: 'Discount (capped)',
+      noSubtotal: 'There is nothing to discount yet',
       prompt: {
         percent: 'Type the percentage to take off',
         fixed: 'Type the amount to take off',
@@ -98,13 +99,14 @@ export const jobEditorMessages = defineMessages({
       percent: 'Percentuale',
       roundTo: 'Arrotonda a {{total}}',
       cappedLabel: 'Sconto (limitato)',
+      noSubtotal: 'Non c’è ancora nulla da scontare',
       prompt: {
         percent: 'Scrivi la percentuale da togliere',
         fixed: 'Scrivi l’importo da togliere',
       },
       applied: {
         percent: '{{percent}} di {{subtotal}} fa {{amount}}',
-        fixed: '{{amount}} = {{percent}} del subtotale',
+        fixed: '{{amount}} ({{percent}} del subtotale)',
       },
       capped: {
         percent: 'Limitato al 100%, cioè {{amount}}',

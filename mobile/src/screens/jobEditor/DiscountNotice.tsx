@@ -1,10 +1,11 @@
-import { calculateDiscountPct, type JobTotals } from '@mastrino/core';
+import type { JobTotals } from '@mastrino/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { parseDiscountValue, type DiscountValues } from '../../forms/jobForm';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useValidationMessage } from '../../hooks/useValidationMessage';
+import { describeDiscountPct } from '../../i18n/describeLines';
 import { SPACING, type Tone } from '../../theme';
 
 /** Says in words what the discount does. It always has a text, so typing never moves the layout. */
@@ -16,7 +17,8 @@ export function DiscountNotice({
   totals: JobTotals;
 }) {
   const { t } = useTranslation();
-  const { formatMoney, formatPercent } = useFormatters();
+  const formatters = useFormatters();
+  const { formatMoney, formatPercent } = formatters;
   const getValidationMessage = useValidationMessage();
   const { type } = discount;
   if (type === 'none') return null;
@@ -25,11 +27,13 @@ export function DiscountNotice({
     const result = parseDiscountValue(discount);
     if (!result.ok) return { message: getValidationMessage(result.errorCode) ?? '', tone: 'error' };
     if (result.value === 0) return { message: t(`jobEditor.discount.prompt.${type}`) };
+    if (totals.subtotal === 0) return { message: t('jobEditor.discount.noSubtotal') };
 
     const figures = {
       subtotal: formatMoney(totals.subtotal),
       amount: formatMoney(totals.discount),
-      percent: formatPercent(type === 'percent' ? result.value : calculateDiscountPct(totals)),
+      percent:
+        type === 'percent' ? formatPercent(result.value) : describeDiscountPct(totals, formatters),
     };
     return totals.isDiscountCapped
       ? { message: t(`jobEditor.discount.capped.${type}`, figures), tone: 'warning' }

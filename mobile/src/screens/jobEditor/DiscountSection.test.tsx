@@ -69,6 +69,19 @@ describe('the discount of a job with a subtotal of 90.00', () => {
     expect(screen.getByText('€10.00 is 11.11% of the subtotal')).toBeOnTheScreen();
   });
 
+  it('shows no error for the decimal mark that begins an amount', async () => {
+    await pressElements('Fixed discount');
+    await fillFields({ Amount: ',' });
+    expect(screen.getByText('Type the amount to take off')).toBeOnTheScreen();
+  });
+
+  it('reports no cap while the subtotal is zero', async () => {
+    await pressElements('Back', 'New job', 'Fixed discount');
+    await fillFields({ Amount: '10' });
+    expect(screen.getByText('There is nothing to discount yet')).toBeOnTheScreen();
+    expect(screen.queryByText(/capped/i)).toBeNull();
+  });
+
   it('does not turn 10 % into 10.00 when the kind is switched', async () => {
     await pressElements('10%', 'Fixed discount');
     expect(getField('Amount')).toHaveDisplayValue('');

@@ -1,4 +1,3 @@
-import { calculateDiscountPct } from '@mastrino/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,23 +8,25 @@ import { TotalWithAction } from '../../components/TotalWithAction';
 import { getParsedValue } from '../../forms/fields';
 import { parseDiscountValue, type JobForm } from '../../forms/jobForm';
 import { useFormatters } from '../../hooks/useFormatters';
+import { describeDiscountPct } from '../../i18n/describeLines';
 import { useFormTotals } from './useFormTotals';
 
 /** The pinned breakdown. Above the keyboard it keeps only the discount and the total, to leave room. */
 export function TotalsBreakdown({ form, children }: { form: JobForm; children: ReactNode }) {
   const { t } = useTranslation();
-  const { formatMoney, formatDeduction, formatPercent } = useFormatters();
+  const formatters = useFormatters();
+  const { formatMoney, formatDeduction, formatPercent } = formatters;
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const discount = useWatch({ control: form.control, name: 'discount' });
   const totals = useFormTotals(form);
 
   function getDiscountLabel(): string {
     const value = getParsedValue(parseDiscountValue(discount));
-    if (!value) return t('common.discount');
+    if (!value || totals.subtotal === 0) return t('common.discount');
     if (totals.isDiscountCapped) return t('jobEditor.discount.cappedLabel');
     return discount.type === 'percent'
       ? `${t('common.discount')} ${formatPercent(value)}`
-      : `${t('common.discount')} (${formatPercent(calculateDiscountPct(totals))})`;
+      : `${t('common.discount')} (${describeDiscountPct(totals, formatters)})`;
   }
 
   return (
