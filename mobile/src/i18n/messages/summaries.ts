@@ -100,7 +100,7 @@ export const summariesMessages = defineMessages({
       include: 'Includi',
       inOtherSummary: 'In un altro riepilogo aperto',
       sentInOtherSummary: 'Inviato in un altro riepilogo',
-      sentInOtherSummaryOn: 'Inviato in un altro riepilogo ({{date}})',
+      sentInOtherSummaryOn: 'Già inviato: {{date}}',
     },
     share: { pdf: 'Invia PDF', excel: 'Invia Excel', zip: 'Invia ZIP' },
     archivesWhenSent: 'Una volta inviato, passa nell’Archivio',
