@@ -83,13 +83,29 @@ describe('LocalDatabase', () => {
     });
   });
 
-  it('reports an unreadable row, keeps it and opens the rest', async () => {
-    const { storage } = await openTestDatabase({ client: [buildClient()] });
-    storage.entries.set('client/damaged', '{"na');
-    const database = await LocalDatabase.open(storage);
-    expect(database.store.getState().unreadableKeys).toEqual(['client/damaged']);
-    expect(storage.entries.get('client/damaged')).toBe('{"na');
-    expect(database.getTables().client.size).toBe(1);
+  describe('with an unreadable row', () => {
+    const DAMAGED_LINE = 'damaged\t{"na';
+
+    async function openDamagedDatabase() {
+      const { storage } = await openTestDatabase({ client: [buildClient()] });
+      storage.entries.set('client/0', `${DAMAGED_LINE}\n${storage.entries.get('client/0')}`);
+      return { storage, database: await LocalDatabase.open(storage) };
+    }
+
+    it('reports it and opens the rest of its page', async () => {
+      const { database } = await openDamagedDatabase();
+      expect(database.store.getState().unreadableKeys).toEqual(['client/damaged']);
+      expect(database.getTables().client.size).toBe(1);
+    });
+
+    it('keeps it when its page is written', async () => {
+      const { database, storage } = await openDamagedDatabase();
+      await receiveRecords(database, { client: [buildClient({ name: 'Renamed' })] });
+      expect(storage.entries.get('client/0')?.split('\n')).toEqual([
+        DAMAGED_LINE,
+        expect.stringContaining('Renamed'),
+      ]);
+    });
   });
 
   it('refuses to read a job with unreadable lines as a job with none', async () => {

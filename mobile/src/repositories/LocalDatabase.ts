@@ -6,14 +6,7 @@ import { groupByKey } from '../utils/collections';
 import { UserError } from '../utils/UserError';
 import { upgradeStorageFormat } from './migrations';
 import { refreshJobTotals } from './recordRepository';
-import {
-  getStorageKey,
-  listRowKeys,
-  parseStorageKey,
-  readRows,
-  writeRows,
-  type StoredRow,
-} from './rowStorage';
+import { getRowKey, RowStorage, type StoredRow } from './RowStorage';
 import { Transaction } from './Transaction';
 
 /** One account's data on this device. `store` mirrors the storage, and changes only after a write. */
@@ -22,15 +15,17 @@ export class LocalDatabase {
   private readonly mutex = new Mutex();
 
   private constructor(
-    private readonly storage: KeyValueStorage,
+    private readonly rowStorage: RowStorage,
     private readonly getNow: () => number,
   ) {}
 
   static async open(storage: KeyValueStorage, getNow = () => Date.now()): Promise<LocalDatabase> {
     await upgradeStorageFormat(storage);
-    const database = new LocalDatabase(storage, getNow);
-    const { tableKeys } = await listRowKeys(storage);
-    database.publishRows(await database.loadRows(tableKeys));
+    const rowStorage = new RowStorage(storage);
+    const database = new LocalDatabase(rowStorage, getNow);
+    const { rows, unreadableKeys } = await rowStorage.readTables();
+    database.reportUnreadableKeys(unreadableKeys);
+    database.publishRows(rows);
     return database;
   }
 
@@ -39,9 +34,8 @@ export class LocalDatabase {
   }
 
   /** Includes the jobs whose lines a pull has delivered ahead of the job itself. */
-  async listJobIdsWithLines(): Promise<string[]> {
-    const { jobLinesKeys } = await listRowKeys(this.storage);
-    return jobLinesKeys.map((key) => parseStorageKey(key).id);
+  listJobIdsWithLines(): Promise<string[]> {
+    return this.rowStorage.listJobIdsWithLines();
   }
 
   /** Runs `body` with exclusive access and then stores its writes. If `body` throws, nothing is stored. */
@@ -65,7 +59,7 @@ export class LocalDatabase {
     refreshJobTotals(transaction);
     const writtenRows: StoredRow[] = [];
     try {
-      await writeRows(this.storage, transaction.listWrites(), (batch) =>
+      await this.rowStorage.writeRows(transaction.listWrites(), (batch) =>
         writtenRows.push(...batch),
       );
     } catch (cause) {
@@ -76,23 +70,18 @@ export class LocalDatabase {
     }
   }
 
-  private async loadRows(keys: string[]): Promise<StoredRow[]> {
-    const { rows, unreadableKeys } = await readRows(this.storage, keys);
-    if (unreadableKeys.length > 0) {
-      this.store.setState((state) => ({
-        unreadableKeys: union(state.unreadableKeys, unreadableKeys),
-      }));
-    }
-    return rows;
+  private reportUnreadableKeys(keys: string[]): void {
+    if (keys.length === 0) return;
+    this.store.setState((state) => ({ unreadableKeys: union(state.unreadableKeys, keys) }));
   }
 
   private async loadJobLines(jobIds: string[]): Promise<Map<string, JobLines>> {
-    const getKey = (jobId: string) => getStorageKey({ table: 'jobLines', id: jobId });
-    const rows = await this.loadRows(jobIds.map(getKey));
+    const { rows, unreadableKeys } = await this.rowStorage.readJobLines(jobIds);
+    this.reportUnreadableKeys(unreadableKeys);
     const linesByJobId = new Map(rows.map(({ id, value }) => [id, value as JobLines]));
-    const { unreadableKeys } = this.store.getState();
     for (const jobId of jobIds) {
-      if (linesByJobId.has(jobId) || unreadableKeys.includes(getKey(jobId))) continue;
+      if (linesByJobId.has(jobId) || unreadableKeys.includes(getRowKey('jobLines', jobId)))
+        continue;
       linesByJobId.set(jobId, { labourEntries: [], materialLines: [] });
     }
     return linesByJobId;

@@ -1,6 +1,6 @@
 import type { JobLines, TableName, TableRows, Tables } from '../stores/recordStore';
 import { UserError } from '../utils/UserError';
-import type { RowWrite, StoredTableName } from './rowStorage';
+import type { RowWrite, StoredTableName } from './RowStorage';
 
 /** Resolves with the lines of each job, without the jobs whose stored lines are unreadable. */
 type JobLinesReader = (jobIds: string[]) => Promise<Map<string, JobLines>>;

@@ -2,6 +2,7 @@ import { InMemoryStorage } from '@mastrino/dev/adapters/InMemoryStorage';
 import { createInMemoryRepositories, InMemoryDatabase } from '@mastrino/dev/server';
 import { createSyncService } from '@mastrino/server';
 import { LocalDatabase } from '../repositories/LocalDatabase';
+import { getLineJson, parsePage } from '../repositories/rowPages';
 import { runSync } from '../services/sync/runSync';
 import type { SyncContext } from '../services/sync/syncContext';
 
@@ -78,12 +79,16 @@ export class SimulatedDevice {
       string,
       { id: string; updatedAt: number; deleted: boolean; jobId?: string }
     > = {};
-    for (const [key, json] of this.storage.entries) {
-      const [table, id] = key.split('/');
-      const value = JSON.parse(json) ?? {};
-      if (value.updatedAt !== undefined) records[`${table}:${id}`] = value;
-      for (const entry of value.labourEntries ?? []) records[`labourEntry:${entry.id}`] = entry;
-      for (const line of value.materialLines ?? []) records[`materialLine:${line.id}`] = line;
+    for (const [key, text] of this.storage.entries) {
+      const [table] = key.split('/');
+      for (const json of table === 'jobLines'
+        ? [text]
+        : [...parsePage(text).values()].map(getLineJson)) {
+        const value = JSON.parse(json);
+        if (value.updatedAt !== undefined) records[`${table}:${value.id}`] = value;
+        for (const entry of value.labourEntries ?? []) records[`labourEntry:${entry.id}`] = entry;
+        for (const line of value.materialLines ?? []) records[`materialLine:${line.id}`] = line;
+      }
     }
     return records;
   }

@@ -1,6 +1,5 @@
 import { buildLabourEntry } from '@mastrino/core/testing';
 import type { JobFormValues } from '../../forms/jobForm';
-import { getStorageKey } from '../../repositories/rowStorage';
 import { receiveRecords } from '../../testing/testDatabase';
 import { deleteJobDraft, saveJobDraft } from '../jobs/jobDrafts';
 import { deleteJob } from '../jobs/jobLifecycle';
@@ -81,7 +80,7 @@ describe('the file of a saved attachment', () => {
 
   it('stays while its record is unreadable', async () => {
     const { entries } = account.adapters.openStorage(`account-${account.session.userId}`);
-    entries.set(getStorageKey({ table: 'attachment', id }), '{');
+    entries.set('attachment/0', `${id}\t{`);
     await account.restartApp();
     expect(await account.countFiles()).toBe(1);
   });
