@@ -1,14 +1,13 @@
 import { sumJobTotals, type Job, type Summary } from '@mastrino/core';
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
 import { xor } from 'es-toolkit/array';
+import { sha256 } from 'js-sha256';
 import { buildDocumentContent } from '../documents/documentContent';
 import type { DocumentSnapshot } from '../documents/documentSnapshot';
 
 /** Omits the billing details: a new address must not mark every old summary as changed. */
 export function hashSentContent(snapshot: DocumentSnapshot): string {
   const { currency, jobs } = buildDocumentContent(snapshot);
-  return bytesToHex(sha256(JSON.stringify({ currency, jobs })));
+  return sha256(JSON.stringify({ currency, jobs }));
 }
 
 /** Compares the job ids and the total with the last share. Needs no lines, so lists can afford it. */
