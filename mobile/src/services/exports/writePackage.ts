@@ -6,14 +6,14 @@ import { deleteStagedPath } from './exportStaging';
 import { reportProgress, type ExportTask } from './exportTask';
 import { ATTACHMENTS_DIRECTORY, type ClientLayout } from './packageLayout';
 import { writeDocument, writeFile } from './writeDocument';
-import { writeZip, type ZipContents } from './zipWriter';
+import { writeZip, type ZipFile } from './zipWriter';
 
 /** jszip writes no ZIP64, so a package ends at 4 GiB and 65,535 entries, documents included. */
 export const PACKAGE_LIMITS = { attachmentBytes: 4e9, attachmentCount: 60_000 };
 
 const PROGRESS_INTERVAL_MS = 50;
 
-type PackageFile = ZipContents['files'][number] & { sizeBytes: number };
+type PackageFile = ZipFile & { sizeBytes: number };
 
 function assertWithinLimits(layouts: readonly ClientLayout[]): void {
   const attachments = layouts.flatMap((layout) => layout.attachments);

@@ -35,22 +35,22 @@ describe('writeZip', () => {
     expect(bytes.readUInt32LE(LOCAL_HEADER_OFFSETS.size)).toBe(300_000);
   });
 
-  it('writes out each file before it opens the next', async () => {
-    let writtenByteCount = 0;
-    const writtenKilobytesAtOpen: number[] = [];
-    const files = ['a', 'b', 'c'].map((path) => ({
-      path,
-      async openReader() {
-        writtenKilobytesAtOpen.push(Math.floor(writtenByteCount / 1000));
-        const chunks = [new Uint8Array(1000)];
-        return { readChunk: async () => chunks.pop() ?? new Uint8Array(), close: jest.fn() };
-      },
-    }));
-    const writeChunk = async (bytes: Uint8Array) => void (writtenByteCount += bytes.length);
+  it('writes each chunk as it reads it, and so retains no file', async () => {
+    let lastReadChunk = new Uint8Array();
+    async function openReader() {
+      const chunks = [1, 2, 3].map((byte) => Uint8Array.of(byte));
+      const readChunk = async () => (lastReadChunk = chunks.shift() ?? new Uint8Array());
+      return { readChunk, close: jest.fn() };
+    }
+    const directlyWrittenBytes: number[] = [];
+    async function writeChunk(chunk: Uint8Array) {
+      if (chunk === lastReadChunk) directlyWrittenBytes.push(...chunk);
+    }
+    const files = ['a', 'b'].map((path) => ({ path, openReader }));
 
     await writeZip({ directories: [], files }, { writeChunk, close: jest.fn() }, jest.fn());
 
-    expect(writtenKilobytesAtOpen).toEqual([0, 1, 2]);
+    expect(directlyWrittenBytes).toEqual([1, 2, 3, 1, 2, 3]);
   });
 
   it('rejects and closes the input when a read fails', async () => {

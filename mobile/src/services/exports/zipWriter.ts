@@ -4,10 +4,15 @@ import type { ChunkReader, ChunkWriter } from '../../adapters/attachments/fileSt
 /** Hermes computes the checksum of one chunk in about 25 ms. */
 const CHUNK_BYTES = 256 * 1024;
 
-export interface ZipContents {
+export interface ZipFile {
+  path: string;
+  openReader: () => Promise<ChunkReader>;
+}
+
+interface ZipContents {
   /** Listed so that they exist even when empty. */
   directories: string[];
-  files: { path: string; openReader: () => Promise<ChunkReader> }[];
+  files: ZipFile[];
 }
 
 /** The part of a Node stream that jszip uses. jszip resumes it when its file is the next to write. */
@@ -45,9 +50,20 @@ function getEntryDate(): Date {
   return new Date(now.getTime() - now.getTimezoneOffset() * 60_000);
 }
 
+/** Closes the file whether or not `read` succeeds. */
+async function readFile(file: ZipFile, read: (reader: ChunkReader) => Promise<void>) {
+  const reader = await file.openReader();
+  await read(reader).finally(() => reader.close());
+}
+
 /**
- * Streams an uncompressed ZIP file to `writer`, with one input file in memory at a time. `afterChunk`
+ * Streams an uncompressed ZIP file to `writer`, with one chunk in memory at a time. `afterChunk`
  * receives the count of input bytes read so far; its rejection stops the write.
+ *
+ * Sequential readers, such as Android's ZipInputStream, refuse a stored entry whose checksum follows
+ * its data, which rules out `streamFiles`. Without it, jszip retains a file's chunks until it has
+ * the header. So each file is read twice: for the checksum, through one buffer that every retained
+ * chunk shares, and then for the output.
  */
 export async function writeZip(
   { directories, files }: ZipContents,
@@ -57,16 +73,14 @@ export async function writeZip(
   const zip = await createZip();
   const date = getEntryDate();
   for (const directory of directories) zip.file(directory, null, { dir: true, date });
-  const inputs = files.map(({ path, openReader }) => {
+  const inputs = files.map((file) => {
     const source = new FileSource();
-    zip.file(path, source as unknown as NodeJS.ReadableStream, { date });
-    return { source, openReader };
+    zip.file(file.path, source as unknown as NodeJS.ReadableStream, { date });
+    return { source, file };
   });
 
   const outputChunks: Uint8Array[] = [];
   const whenEnded = new Promise<void>((resolve, reject) => {
-    // Without `streamFiles`, jszip holds each file until it can put the checksum in its header.
-    // Sequential readers, such as Android's ZipInputStream, refuse a stored entry that lacks it.
     zip
       .generateInternalStream({ type: 'uint8array', compression: 'STORE' })
       .on('data', (chunk) => outputChunks.push(chunk))
@@ -74,34 +88,32 @@ export async function writeZip(
       .on('end', resolve)
       .resume();
   });
-  // Every file is held in the same buffers, so that no written file waits for the garbage collector.
-  const buffers: Uint8Array[] = [];
+  const sharedBytes = new Uint8Array(CHUNK_BYTES);
   let readByteCount = 0;
 
   async function feedFile(reader: ChunkReader, source: FileSource) {
-    for (let chunkIndex = 0; ; chunkIndex++) {
+    for (;;) {
       const chunk = await reader.readChunk(CHUNK_BYTES);
       if (chunk.length === 0) return source.emit('end');
-      const buffer = (buffers[chunkIndex] ??= new Uint8Array(CHUNK_BYTES));
-      buffer.set(chunk);
-      source.emit('data', buffer.subarray(0, chunk.length));
+      sharedBytes.set(chunk);
+      source.emit('data', sharedBytes.subarray(0, chunk.length));
       readByteCount += chunk.length;
       await afterChunk(readByteCount);
     }
   }
 
-  async function flushOutput() {
+  async function flushOutput(reader?: ChunkReader) {
     for (const chunk of outputChunks.splice(0)) {
-      await writer.writeChunk(chunk);
+      const isFileData = reader && chunk.buffer === sharedBytes.buffer;
+      await writer.writeChunk(isFileData ? await reader.readChunk(chunk.length) : chunk);
       await afterChunk(readByteCount);
     }
   }
 
-  for (const { source, openReader } of inputs) {
+  for (const { source, file } of inputs) {
     await Promise.race([source.whenResumed, whenEnded]);
-    const reader = await openReader();
-    await feedFile(reader, source).finally(() => reader.close());
-    await flushOutput();
+    await readFile(file, (reader) => feedFile(reader, source));
+    await readFile(file, flushOutput);
   }
   await whenEnded;
   await flushOutput();
