@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, RefreshControl, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '../hooks/useAccount';
 import { useAsyncAction } from '../hooks/useAsyncAction';
@@ -10,6 +9,11 @@ import { Pill } from './Pill';
 import { SectionHeader } from './SectionHeader';
 
 const FLOATING_BUTTON_CLEARANCE = 88;
+const INITIAL_ROW_COUNT = 14;
+/** In screen heights: the visible one, and two on either side. */
+const WINDOW_SIZE = 5;
+/** A list that is at its top stays there, so that a notice added to its header is seen. */
+const ROW_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 10 };
 
 type Row<Item> = { key: string } & (
   | ({ type: 'header'; title: string } & Pick<ListSection<Item>, 'amount' | 'action'>)
@@ -45,7 +49,7 @@ function flattenSections<Item extends { id: string }>(
   });
 }
 
-/** The virtualized list behind every list screen. Rows are recycled, so they must hold no state. */
+/** The virtualized list behind every list screen. Rows unmount off screen, so they must hold no state. */
 export function SectionedList<Item extends { id: string }>({
   sections,
   renderItem,
@@ -61,25 +65,30 @@ export function SectionedList<Item extends { id: string }>({
   const { sync } = useAccount();
   const refresh = useAsyncAction(() => sync.syncNow());
   const rows = useMemo(() => flattenSections(sections), [sections]);
+  // In `stickyHeaderIndices`, the list's header counts as a row.
+  const firstRowIndex = header ? 1 : 0;
   const stickyHeaderIndices = useMemo(
     () =>
       hasStickyHeaders
-        ? rows.flatMap((row, index) => (row.type === 'header' ? index : []))
+        ? rows.flatMap((row, index) => (row.type === 'header' ? firstRowIndex + index : []))
         : undefined,
-    [rows, hasStickyHeaders],
+    [rows, hasStickyHeaders, firstRowIndex],
   );
-  const listRef = useRef<FlashListRef<Row<Item>>>(null);
+  const listRef = useRef<FlatList<Row<Item>>>(null);
   useEffect(
     () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
     [scrollResetKey],
   );
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={rows}
       keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={WINDOW_SIZE}
+      // On Android, clipping subviews crashes a list with sticky headers.
+      removeClippedSubviews={false}
       renderItem={({ item: row }) => (
         <View style={styles.row}>
           {row.type === 'header' ? (
@@ -92,7 +101,7 @@ export function SectionedList<Item extends { id: string }>({
         </View>
       )}
       stickyHeaderIndices={stickyHeaderIndices}
-      maintainVisibleContentPosition={{ disabled: !anchorsVisibleRows }}
+      maintainVisibleContentPosition={anchorsVisibleRows ? ROW_ANCHORING : undefined}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : undefined}
       refreshControl={
         syncsOnPull ? (
