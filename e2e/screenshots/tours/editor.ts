@@ -27,7 +27,7 @@ export async function runTour({ phone, t, signIn, captureScreen }: TourContext):
   await captureScreen('percent-discount');
   await phone.tapElements(t('jobEditor.discount.fixedLabel'));
   await phone.fillFields({ [t('jobEditor.amount')]: '120' });
-  await phone.findField(t('jobEditor.description')).scrollIntoViewIfNeeded();
+  await phone.findElement('15%').scrollIntoViewIfNeeded();
   await captureScreen('capped-discount');
 
   await phone.tapElements(t('common.back'));
