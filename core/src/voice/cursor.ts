@@ -3,7 +3,11 @@ import type { Span } from './phrase';
 import { matchTerm, tokenizeText, type Token } from './tokenizer';
 import type { Term } from './vocabulary/types';
 
-/** Consumes tokens and returns their meaning, or undefined or false if they don't match. */
+/**
+ * Consumes tokens. A rule named `read…` returns their value or undefined, and one named `accept…`
+ * whether they match. A failed rule may leave the cursor anywhere, so callers that go on use
+ * `attempt` or `matches`. A function named `isAt…` consumes nothing.
+ */
 export type Rule<T> = (cursor: Cursor) => T | undefined;
 
 /** A position in a tokenized text. */

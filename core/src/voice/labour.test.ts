@@ -92,6 +92,33 @@ describe('the rate of the job', () => {
 
 describe.each<[string, SentenceCase[]]>([
   [
+    '"ore" before its number',
+    [
+      ['ore 3 tariffa 30', withLabour(180), withRate(3000)],
+      ['ore 2 e mezza a 30 euro', withLabour(150, 3000)],
+      ['lunedì, ore 15 tariffa 30', withRate(3000), withNotes('lunedì, ore 15')],
+      ['ore 15', withNotes('ore 15')],
+      ['ore 15 a Milano', withNotes('ore 15 a Milano')],
+      ['arrivato ore 8 tariffa 30', withRate(3000), withNotes('arrivato ore 8')],
+    ],
+  ],
+  [
+    'the future tense',
+    [
+      ["we'll charge 45 an hour", withRate(4500), withNotes("we'll charge")],
+      ["I'll give her 5% off", withDiscount('percent', 5), withNotes("I'll give her")],
+      ["next time I'll give her 5% off", withNotes("next time I'll give her 5% off")],
+      ["I'll do 2 hours", withNotes("I'll do 2 hours")],
+    ],
+  ],
+  [
+    'hours in a part of the day',
+    [
+      ['2 ore dopo pranzo', withLabour(120), withNotes('dopo pranzo')],
+      ['3 hours before lunch', withLabour(180), withNotes('before lunch')],
+    ],
+  ],
+  [
     'a rate tied to its hours',
     [
       ['3 ore a 35 euro', withLabour(180, 3500)],

@@ -1,6 +1,7 @@
 import {
   buildExpectedFields,
   parseFields,
+  withLabour,
   withMaterial,
   withNotes,
   type SentenceCase,
@@ -148,6 +149,46 @@ describe.each<[string, SentenceCase[]]>([
         withMaterial('2', 'taps', 3000, 20),
         withMaterial('3', 'valves', 500),
       ],
+    ],
+  ],
+  [
+    'an article without a price',
+    [
+      ['ho usato un sifone', withMaterial('1', 'sifone')],
+      ['fitted a thermostat', withMaterial('1', 'thermostat'), withNotes('fitted')],
+      ['used a socket and a switch', withMaterial('1', 'socket'), withMaterial('1', 'switch')],
+      [
+        'un rubinetto e due flessibili',
+        withMaterial('1', 'rubinetto'),
+        withMaterial('2', 'flessibili'),
+      ],
+      ['un disastro e una faticaccia', withNotes('un disastro e una faticaccia')],
+      ['painted a door and a window', withNotes('painted a door and a window')],
+      ['non ho usato un sifone', withNotes('non ho usato un sifone')],
+      ['montato a parete', withNotes('montato a parete')],
+    ],
+  ],
+  [
+    'a name that runs into the next clause',
+    [
+      ['3 lights took 2 hours', withMaterial('3', 'lights'), withLabour(120)],
+      ['3 prese ci ho messo 2 ore', withMaterial('3', 'prese'), withLabour(120)],
+      ['3 prese lavorato 2 ore', withMaterial('3', 'prese'), withLabour(120)],
+    ],
+  ],
+  [
+    'a word that is a package or an item',
+    [
+      ['8 lastre di cartongesso a 9 euro', withMaterial('8 lastre', 'cartongesso', 900)],
+      ['2 casse acustiche a 40 euro', withMaterial('2', 'casse acustiche', 4000)],
+      ['4 cases of tiles at 22', withMaterial('4 cases', 'tiles', 2200)],
+    ],
+  ],
+  [
+    'shortened hundreds',
+    [
+      ['una caldaia a mille e due', withNotes('una caldaia a mille e due')],
+      ['una caldaia a duemila e cinque euro', withNotes('una caldaia a duemila e cinque euro')],
     ],
   ],
   [

@@ -1,3 +1,9 @@
+// The steps of the parser. Each has a bounded lookahead, so its time is linear in the text's length.
+// 1. tokenizer.ts splits the text and looks up each word in vocabulary/. Add a word or a unit there.
+// 2. numbers/ reads digits and number words.
+// 3. rules/ reads phrases from left to right. Add a phrasing there.
+// 4. review/ rejects phrases that their context makes doubtful. Stop a false match there.
+// 5. segments.ts turns the remaining words into notes.
 import { Cursor } from './cursor';
 import type { Phrase } from './phrase';
 import {

@@ -51,6 +51,11 @@ function parseNumberWord(word: string): number | undefined {
   return total;
 }
 
+/** "mille e due" is said for 1200 more often than for 1002. */
+function isShortenedHundreds(total = 0, link: Token | undefined, nextTotal: number): boolean {
+  return link?.key === 'e' && total % 1000 === 0 && nextTotal - total < 10;
+}
+
 /** Reads the longest integer in words at `start`: "milleduecento", "one hundred and five". */
 export function parseIntegerWords(
   tokens: Token[],
@@ -64,7 +69,7 @@ export function parseIntegerWords(
     const token = tokens[index];
     if (token?.kind !== 'word' || matchTerm(tokens, index, 'notNumber')) break;
     const nextTotal = appendValue(total, parseNumberWord(token.key));
-    if (nextTotal === undefined) break;
+    if (nextTotal === undefined || isShortenedHundreds(total, tokens[end], nextTotal)) break;
     total = nextTotal;
     end = index + 1;
   }

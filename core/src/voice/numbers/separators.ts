@@ -1,6 +1,7 @@
 import { isClauseEnd, matchTerm, type Token } from '../tokenizer';
 
 const MAX_WORD_DISTANCE = 4;
+const THOUSANDS_SEPARATORS = { it: '.', en: ',' };
 
 /** The thousands separators of the languages that are spoken around the token at `index`. */
 function findNearbySeparators(tokens: Token[], index: number): Set<string> {
@@ -9,8 +10,8 @@ function findNearbySeparators(tokens: Token[], index: number): Set<string> {
     for (let distance = 1; distance <= MAX_WORD_DISTANCE; distance++) {
       const token = tokens[index + direction * distance];
       if (isClauseEnd(token) || (token?.kind === 'digits' && separators.size > 0)) break;
-      const separator = token?.lexiconEntry?.thousandsSeparator;
-      if (separator) separators.add(separator);
+      const language = token?.lexiconEntry?.language;
+      if (language) separators.add(THOUSANDS_SEPARATORS[language]);
     }
   }
   return separators;

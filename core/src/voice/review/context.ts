@@ -15,25 +15,34 @@ import {
   trimStart,
 } from './spans';
 
-/** Words that may stand between a term and the phrase it governs: "non ho usato le 3 prese". */
-const TRANSPARENT_TERMS: Term[] = ['functionWord', 'filler', 'workVerb', 'day', 'link'];
+/** Words that may stand between a term and the phrase it applies to: "non ho usato le 3 prese". */
+const SKIPPABLE_TERMS: Term[] = ['functionWord', 'filler', 'workVerb', 'day', 'link'];
 const KEYWORD_TERMS: Term[] = ['rate', 'discount', 'markup'];
 const WORK_TERMS: Term[] = ['speaker', 'labour', 'labourKind', 'workVerb', 'serviceVerb'];
 const NOT_HOURLY_TERMS: Term[] = ['notRateAfter', 'total'];
 
-function isGovernedBy(cursor: Cursor, before: Span, term: Term): boolean {
+/** Whether `before` ends with `term`, apart from skippable words. */
+function followsTerm(cursor: Cursor, before: Span, term: Term): boolean {
   for (let end = before.end; end > before.start; end--) {
     if (endsWithTerm(cursor, { start: before.start, end }, term)) return true;
-    if (!cursor.moveTo(end - 1).isAtAny(TRANSPARENT_TERMS) || cursor.isAt('sequence')) break;
+    if (!cursor.moveTo(end - 1).isAtAny(SKIPPABLE_TERMS) || cursor.isAt('sequence')) break;
   }
   return false;
 }
 
-/** "non fare lo sconto del 10%", "ordinare 3 prese", "se paga subito sconto 5%". */
-function isHypothetical(cursor: Cursor, before: Span): boolean {
+/** "I'll give her 5% off", "we'll charge 45 an hour". */
+function isPricingDecision(cursor: Cursor, { kind }: Phrase, before: Span): boolean {
   return (
-    isGovernedBy(cursor, before, 'negation') ||
-    isGovernedBy(cursor, before, 'plannedBefore') ||
+    (kind === 'discount' || kind === 'rate') && consistsOf(cursor, before, ['decision', 'filler'])
+  );
+}
+
+/** "non fare lo sconto del 10%", "ordinare 3 prese", "se paga subito sconto 5%". */
+function isHypothetical(cursor: Cursor, phrase: Phrase, before: Span): boolean {
+  if (isPricingDecision(cursor, phrase, before)) return false;
+  return (
+    followsTerm(cursor, before, 'negation') ||
+    followsTerm(cursor, before, 'plannedBefore') ||
     containsTerm(cursor, before, 'condition')
   );
 }
@@ -53,7 +62,7 @@ function isQualified(cursor: Cursor, before: Span, after: Span): boolean {
 /** Whether `clause` has a subject of its own, and no word for work: "the boiler runs for". */
 function isOtherTopic(cursor: Cursor, clause: Span): boolean {
   return (
-    !consistsOf(cursor, clause, TRANSPARENT_TERMS) &&
+    !consistsOf(cursor, clause, SKIPPABLE_TERMS) &&
     !containsMatch(cursor, clause, () => cursor.isAtAny(WORK_TERMS))
   );
 }
@@ -65,8 +74,8 @@ function isOtherDuration(cursor: Cursor, before: Span, after: Span): boolean {
   return (
     (endsWithTerm(cursor, lead, 'timePreposition') && !endsWithTerm(cursor, lead, 'completedIn')) ||
     (endsWithTerm(cursor, lead, 'durationPreposition') && isOtherTopic(cursor, lead)) ||
-    isGovernedBy(cursor, before, 'notLabourBefore') ||
-    startsWithTerm(cursor, after, 'notLabourAfter')
+    followsTerm(cursor, before, 'notLabourBefore') ||
+    (startsWithTerm(cursor, after, 'notLabourAfter') && !startsWithTerm(cursor, after, 'day'))
   );
 }
 
@@ -90,7 +99,7 @@ function isOnlyMentioned(cursor: Cursor, before: Span, after: Span): boolean {
     endsWithTerm(cursor, before, 'functionWord') ||
     (endsWithTerm(cursor, before, 'remark') && !endsWithTerm(cursor, before, 'filler'));
   return (
-    isGovernedBy(cursor, before, 'serviceVerb') ||
+    followsTerm(cursor, before, 'serviceVerb') ||
     (continuesClause && isOtherTopic(cursor, before)) ||
     startsWithTerm(cursor, trimStart(cursor, after, ['functionWord']), 'predicate')
   );
@@ -123,20 +132,40 @@ function continuesList(cursor: Cursor, previous: Phrase | undefined, phrase: Phr
   return getHead(cursor, gap, isSentenceEnd).end === gap.end && consistsOf(cursor, gap, ['and']);
 }
 
+/** Whether "un sifone" is a material: "ho usato un sifone", "un sifone e 2 flessibili". */
+function isConfirmedMaterial(cursor: Cursor, phrase: Phrase, before: Span, next?: Phrase): boolean {
+  if (followsTerm(cursor, before, 'supplyVerb')) return true;
+  return (
+    consistsOf(cursor, before, ['filler']) &&
+    next?.kind === 'material' &&
+    !next.isTentative &&
+    continuesList(cursor, phrase, next)
+  );
+}
+
+/** Keeps the phrases whose surrounding words give no reason to leave them off the bill. */
 export function selectBillablePhrases(cursor: Cursor, allPhrases: Phrase[]): Phrase[] {
   const phrases = allPhrases.filter((phrase) => phrase.kind !== 'note');
+  const billablePhrases: Phrase[] = [];
   let isInHypothesis = false;
-  return phrases.filter((phrase, index) => {
+  for (const [index, phrase] of phrases.entries()) {
     const gapBefore = getGapBefore(cursor, phrases, index);
     const gapAfter = getGapBefore(cursor, phrases, index + 1);
     const before = getTail(cursor, gapBefore);
     const after = getHead(cursor, gapAfter);
-    const isListItem = continuesList(cursor, phrases[index - 1], phrase);
+    const previous = phrases[index - 1];
+    const isListItem = continuesList(cursor, previous, phrase);
 
-    isInHypothesis = (isInHypothesis && isListItem) || isHypothetical(cursor, before);
-    if (isInHypothesis) return false;
-    if (phrase.kind === 'material' && phrase.isTentative && !isListItem) return false;
-    if (phrase.kind === 'labour' && isMultiplied(cursor, gapBefore, gapAfter)) return false;
-    return !isQualified(cursor, before, after) && !hasOtherMeaning(cursor, phrase, before, after);
-  });
+    isInHypothesis = (isInHypothesis && isListItem) || isHypothetical(cursor, phrase, before);
+    if (isInHypothesis || isQualified(cursor, before, after)) continue;
+    if (hasOtherMeaning(cursor, phrase, before, after)) continue;
+    if (phrase.kind === 'labour' && isMultiplied(cursor, gapBefore, gapAfter)) continue;
+    if (phrase.kind === 'material' && phrase.isTentative) {
+      const followsBillableItem = isListItem && billablePhrases.at(-1) === previous;
+      const next = phrases[index + 1];
+      if (!followsBillableItem && !isConfirmedMaterial(cursor, phrase, before, next)) continue;
+    }
+    billablePhrases.push(phrase);
+  }
+  return billablePhrases;
 }

@@ -106,7 +106,7 @@ function mayBeSize(material: Phrase, number: number): boolean {
 }
 
 /** Whether two phrases are alternatives ("2 ore o 3 ore"), or could be one material. */
-function areEntangled(
+function isAmbiguousPair(
   cursor: Cursor,
   first: Phrase | undefined,
   second: Phrase | undefined,
@@ -133,8 +133,8 @@ export function rejectIncompletePhrases(cursor: Cursor, phrases: Phrase[]): Phra
       followsStrayNumber(cursor, gapBefore) ||
       precedesStrayNumber(cursor, phrase, phrases[index + 1]) ||
       precedesStrayPrice(cursor, phrase, gapAfter) ||
-      areEntangled(cursor, phrases[index - 1], phrase) ||
-      areEntangled(cursor, phrase, phrases[index + 1]);
+      isAmbiguousPair(cursor, phrases[index - 1], phrase) ||
+      isAmbiguousPair(cursor, phrase, phrases[index + 1]);
     return isIncomplete ? convertToNote(phrase) : phrase;
   });
 }

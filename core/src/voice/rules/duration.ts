@@ -2,7 +2,7 @@ import Big from 'big.js';
 import type { Cursor } from '../cursor';
 import type { SpokenNumber } from '../numbers/spokenNumber';
 import { isAttached } from '../tokenizer';
-import { acceptPerHour, skipLinks } from './amount';
+import { acceptPerHour, readMoney, skipLinks } from './amount';
 import { readBareNumber, readTrailingNumber } from './bareNumber';
 import { readCount, readFraction, readTrailingFraction } from './count';
 import { isAtCountedWord, isAtFraction, isAtNoun } from './lookahead';
@@ -73,14 +73,32 @@ function readCountedDuration(cursor: Cursor): number | undefined {
   return cursor.accept('minute') ? count : undefined;
 }
 
-/** "ore lavorate 3". */
-function readLabelledHours(cursor: Cursor): number | undefined {
-  if (!cursor.accept('hoursLabel')) return undefined;
+/** The number of hours after a label, as minutes. */
+function readHourCount(cursor: Cursor): number | undefined {
   skipLinks(cursor);
   const number = readBareNumber(cursor);
   return number && !isAmbiguousHourCount(number)
     ? addTrailingMinutes(cursor, number.value)
     : undefined;
+}
+
+/** "ore lavorate 3". */
+function readLabelledHours(cursor: Cursor): number | undefined {
+  return cursor.accept('hoursLabel') ? readHourCount(cursor) : undefined;
+}
+
+/** "tariffa", "a 30 euro". */
+function acceptRateStart(cursor: Cursor): boolean {
+  return cursor.accept('rate') || (cursor.accept('at') && cursor.matches(readMoney));
+}
+
+/** "ore 3 tariffa 30". After another word, or without a rate, "ore 3" is a time of day. */
+function readHoursBeforeRate(cursor: Cursor): number | undefined {
+  const startsSentence =
+    cursor.index === 0 || cursor.tokens[cursor.index - 1]?.kind === 'sentenceEnd';
+  if (!startsSentence || !cursor.accept('ambiguousHoursLabel')) return undefined;
+  const minutes = readHourCount(cursor);
+  return cursor.matches(acceptRateStart) ? minutes : undefined;
 }
 
 /** "hour and a half", where dictation missed the article. */
@@ -106,6 +124,7 @@ export function readDuration(cursor: Cursor, isLabelled: boolean): number | unde
   return (
     cursor.attempt(readCountedDuration) ??
     cursor.attempt(readLabelledHours) ??
+    cursor.attempt(readHoursBeforeRate) ??
     cursor.attempt(readHourAndFraction) ??
     readClockDuration(cursor, isLabelled)
   );

@@ -1,7 +1,6 @@
 import type { Cursor } from '../cursor';
 import { NOTE, type PhraseContent } from '../phrase';
 import type { VoiceMaterialLine } from '../types';
-import { ENGLISH } from '../vocabulary/english';
 import { readCount, readTrailingFraction } from './count';
 import { isAtNoun, isAtNumeral } from './lookahead';
 import { readLineMarkup } from './markup';
@@ -46,7 +45,7 @@ function readNameAlone(cursor: Cursor, quantity: number) {
 function hasEnglishWord(cursor: Cursor, start: number): boolean {
   return cursor.tokens
     .slice(Math.max(start - 1, 0), cursor.index)
-    .some((token) => token.lexiconEntry?.thousandsSeparator === ENGLISH.thousandsSeparator);
+    .some((token) => token.lexiconEntry?.language === 'en');
 }
 
 /** "10 metri di cavo a 2,50 ricarico 20", "3 prese", "a tap at 40 euros". */
@@ -54,7 +53,7 @@ export function readMaterial(cursor: Cursor): PhraseContent | undefined {
   const start = cursor.index;
   const hasArticle = cursor.isAt('article') && (cursor.number?.value ?? 1) === 1;
   const mayBePreposition = hasArticle && cursor.isAt('at');
-  const isVague = hasArticle || !cursor.number;
+  const hasNumber = !hasArticle && cursor.number !== undefined;
   const count = readCount(cursor);
   if (count === undefined) return undefined;
   cursor.accept('timesSign');
@@ -66,11 +65,12 @@ export function readMaterial(cursor: Cursor): PhraseContent | undefined {
   const line = { name: cursor.getText(name), unit, qty: String(quantity) };
   const pricedMaterial = readPricing(cursor, line);
   if (mayBePreposition && !hasEnglishWord(cursor, start)) return undefined;
-  if (cursor.index > name.end) return pricedMaterial;
+  const hasPricing = cursor.index > name.end;
+  if (hasPricing) return pricedMaterial;
 
   cursor.moveTo(name.shortEnd);
   const value = { ...line, name: cursor.getText({ start: name.start, end: name.shortEnd }) };
-  return { kind: 'material', value, isTentative: isVague && unit === '' };
+  return { kind: 'material', value, isTentative: !hasNumber && unit === '' };
 }
 
 /** "cavo 10 metri a 2,50", "sockets x 3 at 4.50". Only its price tells it from a remark. */

@@ -97,14 +97,17 @@ function readNamePart(cursor: Cursor): 'content' | 'link' | 'preposition' | unde
 }
 
 /**
- * Reads a name with its sizes. `followsLink` tells that a unit or "one" precedes it, so that a
- * leading number is a size: "10 metres of 2.5 twin and earth".
+ * Reads a name with its sizes. When it `followsUnitOrOne`, a leading number
+ * is a size: "10 metres of 2.5 twin and earth".
  */
-export function readMaterialName(cursor: Cursor, followsLink = false): MaterialName | undefined {
+export function readMaterialName(
+  cursor: Cursor,
+  followsUnitOrOne = false,
+): MaterialName | undefined {
   const start = cursor.index;
   const hasLeadingSize = isAtNumeral(cursor) && !cursor.isAt('compoundName');
-  if (hasLeadingSize && !acceptLeadingSize(cursor, followsLink)) return undefined;
-  if (!isAtNoun(cursor) && !(followsLink && cursor.isAt('sizeSuffix'))) return undefined;
+  if (hasLeadingSize && !acceptLeadingSize(cursor, followsUnitOrOne)) return undefined;
+  if (!isAtNoun(cursor) && !(followsUnitOrOne && cursor.isAt('sizeSuffix'))) return undefined;
 
   const name = { start, end: start, shortEnd: start };
   let hasPreposition = false;

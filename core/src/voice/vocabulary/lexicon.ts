@@ -2,7 +2,7 @@ import { normalizeSearchText } from '../../input/text';
 import { ENGLISH } from './english';
 import { ITALIAN } from './italian';
 import { SYMBOLS } from './symbols';
-import type { Term, Vocabulary } from './types';
+import type { SpokenLanguage, Term, Vocabulary } from './types';
 
 export interface Expression {
   term: Term;
@@ -15,8 +15,8 @@ export interface LexiconEntry {
   terms: Term[];
   /** The expressions that start with this word, longest first. */
   expressions: Map<Term, Expression[]>;
-  /** That of the word's language; undefined when both languages have the word. */
-  thousandsSeparator?: string;
+  /** Undefined for a symbol, and for a word that both languages have. */
+  language?: SpokenLanguage;
 }
 
 const EXPRESSION_KEY = /[a-z\d²³°]+(?:\/\d)?'?|\S/g;
@@ -30,7 +30,7 @@ function parseExpressions(term: Term, list: string, unitSymbol?: string) {
 
 function buildLexicon(vocabularies: Vocabulary[]): Map<string, LexiconEntry> {
   const entries = new Map<string, LexiconEntry>();
-  for (const { terms, units, thousandsSeparator } of vocabularies) {
+  for (const { terms, units, language } of vocabularies) {
     const expressions = [
       ...Object.entries(terms).flatMap(([term, list]) => parseExpressions(term as Term, list)),
       ...Object.entries(units).flatMap(([symbol, list]) => parseExpressions('unit', list, symbol)),
@@ -40,9 +40,9 @@ function buildLexicon(vocabularies: Vocabulary[]): Map<string, LexiconEntry> {
       const entry: LexiconEntry = entries.get(firstKey) ?? {
         terms: [],
         expressions: new Map(),
-        thousandsSeparator,
+        language,
       };
-      if (entry.thousandsSeparator !== thousandsSeparator) entry.thousandsSeparator = undefined;
+      if (entry.language !== language) entry.language = undefined;
       const alternatives = [...(entry.expressions.get(expression.term) ?? []), expression];
       alternatives.sort((first, second) => second.keys.length - first.keys.length);
       entry.expressions.set(expression.term, alternatives);

@@ -46,6 +46,8 @@ export interface Terms {
   completedIn: ExpressionList;
   /** Precedes a number of hours: "hours worked 3". */
   hoursLabel: ExpressionList;
+  /** Precedes a number of hours or a time of day: "ore 3". */
+  ambiguousHoursLabel: ExpressionList;
   /** Precedes a duration that adds up the others. */
   sumLabel: ExpressionList;
   rate: ExpressionList;
@@ -110,6 +112,8 @@ export interface Terms {
   /** Prepositions, determiners and adverbs. */
   functionWord: ExpressionList;
   workVerb: ExpressionList;
+  /** Its object is a material, also without a number or a price: "fitted a thermostat". */
+  supplyVerb: ExpressionList;
   /** Its object was there already, and so is no material: "tested 8 circuits". */
   serviceVerb: ExpressionList;
   /** Starts a remark, and so ends a name. */
@@ -120,6 +124,7 @@ export interface Terms {
   speaker: ExpressionList;
   /** Can be counted, but is no material. */
   nonMaterial: ExpressionList;
+  /** A day, or a part of one. */
   day: ExpressionList;
   /** Follows the number of a date, a period or a time of day. */
   calendar: ExpressionList;
@@ -138,6 +143,8 @@ export interface Terms {
   condition: ExpressionList;
   plannedBefore: ExpressionList;
   plannedAfter: ExpressionList;
+  /** Is `plannedBefore` for work, but sets a rate or a discount now. */
+  decision: ExpressionList;
   /** Makes the following number a bound: "less than". */
   bound: ExpressionList;
   unbilled: ExpressionList;
@@ -157,8 +164,10 @@ export interface Terms {
 
 export type Term = keyof Terms | 'unit';
 
+export type SpokenLanguage = 'it' | 'en';
+
 export interface Vocabulary {
-  thousandsSeparator?: '.' | ',';
+  language?: SpokenLanguage;
   /** The spoken forms of each unit symbol. */
   units: Record<string, ExpressionList>;
   terms: Partial<Terms>;
