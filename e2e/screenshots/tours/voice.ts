@@ -1,11 +1,15 @@
 import type { SpeechMode } from '@mastrino/dev/adapters/speech/FakeSpeechRecognizer';
+import { tapPanelControls } from '../../support/proSteps';
 import type { TourContext } from '../tour';
 
 export async function runTour({ phone, t, signIn, captureScreen }: TourContext): Promise<void> {
   const typeText = (text: string) => phone.fillFields({ [t('voice.textLabel')]: text });
-  const startListening = (mode: SpeechMode) =>
-    phone.tapElements('Preview panel', mode, 'Preview panel', t('voice.startListening'));
   const scrollTo = (text: string) => phone.findElement(text).scrollIntoViewIfNeeded();
+
+  async function startListening(mode: SpeechMode) {
+    await tapPanelControls(phone, mode);
+    await phone.tapElements(t('voice.startListening'));
+  }
 
   await signIn();
   await phone.tapElements(t('common.newJob'), t('voice.button'));

@@ -11,6 +11,7 @@ const mockModule = {
   start: jest.fn(),
   stop: jest.fn(),
   abort: jest.fn(),
+  setAudioSessionActiveIOS: jest.fn(),
   addListener(eventName: string, listener: () => void) {
     events.on(eventName, listener);
     return { remove: () => events.off(eventName, listener) };
@@ -130,8 +131,24 @@ describe('a session', () => {
     expect(listener.onEnd.mock.calls).toEqual([[expectedFailure]]);
   });
 
-  it('removes its listeners on abort', () => {
+  it('reports no failure for silence after the last word', () => {
+    startSession();
+    emitResult('2 ore');
+    events.emit('error', { error: 'no-speech' });
+    expect(listener.onEnd).toHaveBeenCalledWith(undefined);
+  });
+
+  it('deactivates the audio session after the end event, only on iOS', () => {
     startSession().abort();
+    events.emit('end');
+    expect(mockModule.setAudioSessionActiveIOS.mock.calls).toEqual(
+      Platform.OS === 'ios' ? [[false, { notifyOthersOnDeactivation: true }]] : [],
+    );
+  });
+
+  it('leaves no listener after abort and its end event', () => {
+    startSession().abort();
+    events.emit('end');
     expect(events.eventNames()).toEqual([]);
   });
 });

@@ -2,7 +2,7 @@ import {
   ExpoSpeechRecognitionModule,
   type ExpoSpeechRecognitionErrorCode,
 } from 'expo-speech-recognition';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { Language } from '../../i18n/languages';
 import { findOnDeviceLocale } from './onDeviceLocale';
 import type {
@@ -33,8 +33,23 @@ async function requestAccess(language: Language): Promise<SpeechAccess> {
   return granted ? { locale } : { failure: 'denied' };
 }
 
+/** The library leaves the iOS audio session active, which keeps other apps' music paused. */
+function deactivateAudioSessionOnEnd(): void {
+  const subscription = ExpoSpeechRecognitionModule.addListener('end', () => {
+    subscription.remove();
+    try {
+      ExpoSpeechRecognitionModule.setAudioSessionActiveIOS(false, {
+        notifyOthersOnDeactivation: true,
+      });
+    } catch {
+      // iOS throws while audio is in use. The transcript is not affected.
+    }
+  });
+}
+
 function startSession(locale: string, listener: SpeechListener): SpeechSession {
   let finalTranscript = '';
+  let hasResult = false;
   let isActive = true;
   let stopTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -43,14 +58,17 @@ function startSession(locale: string, listener: SpeechListener): SpeechSession {
     ExpoSpeechRecognitionModule.addListener('result', ({ results, isFinal }) => {
       const words = results[0]?.transcript.trim();
       if (!words) return;
+      hasResult = true;
       const transcript = `${finalTranscript} ${words}`.trimStart();
       if (isFinal) finalTranscript = transcript;
       listener.onTranscript(transcript);
     }),
-    // Stopping during a pause is reported as an error.
-    ExpoSpeechRecognitionModule.addListener('error', ({ error }) =>
-      endSession(stopTimer ? undefined : (FAILURE_BY_ERROR_CODE[error] ?? 'interrupted')),
-    ),
+    ExpoSpeechRecognitionModule.addListener('error', ({ error }) => {
+      const failure = FAILURE_BY_ERROR_CODE[error] ?? 'interrupted';
+      // Stopping during a pause, and silence after the last word, are also reported as errors.
+      const isNormalEnd = stopTimer !== undefined || (hasResult && failure === 'noSpeech');
+      endSession(isNormalEnd ? undefined : failure);
+    }),
     ExpoSpeechRecognitionModule.addListener('end', () => endSession()),
   ];
 
@@ -73,6 +91,7 @@ function startSession(locale: string, listener: SpeechListener): SpeechSession {
     ExpoSpeechRecognitionModule.stop();
   }
 
+  if (Platform.OS === 'ios') deactivateAudioSessionOnEnd();
   ExpoSpeechRecognitionModule.start({
     lang: locale,
     requiresOnDeviceRecognition: true,

@@ -28,12 +28,12 @@ interface ChangeRowProps extends ChangeProps<VoiceChange> {
   warning?: string;
   /** Shown only while the change is applied, so that the amounts on screen add up. */
   amount?: string;
-  /** Shown below the row while it is ticked. */
+  /** Shown below the row while it is checked. */
   children?: ReactNode;
 }
 
 function getStatusIcon(change: VoiceChange): [LucideIcon, ColorRole] {
-  if (!change.isTicked) return [Square, 'outline'];
+  if (!change.isChecked) return [Square, 'outline'];
   if (change.errorCode) return [CircleAlert, 'error'];
   return change.isUnanswered ? [CircleQuestionMark, 'tertiary'] : [SquareCheckBig, 'primary'];
 }
@@ -72,8 +72,8 @@ export function ChangeRow({
     <View>
       <ListRow
         title={title}
-        isChecked={change.isTicked}
-        onPress={() => voiceEntry.setChoice(change.id, { isUnticked: change.isTicked })}
+        isChecked={change.isChecked}
+        onPress={() => voiceEntry.setChoice(change.id, { isUnchecked: change.isChecked })}
         leading={<Icon size={ICON_SIZE} color={colors[iconColor]} />}
         subtitle={
           <>
@@ -94,7 +94,7 @@ export function ChangeRow({
           )
         }
       />
-      {change.isTicked && children && <View style={styles.controls}>{children}</View>}
+      {change.isChecked && children && <View style={styles.controls}>{children}</View>}
     </View>
   );
 }

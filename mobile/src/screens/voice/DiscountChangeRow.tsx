@@ -12,7 +12,7 @@ const DISCOUNT_TYPES = ['percent', 'fixed'] as const;
 export function DiscountChangeRow(props: ChangeProps<DiscountChange>) {
   const { t } = useTranslation();
   const { formatDecimal, formatDeduction, formatMoney, formatPercent } = useFormatters();
-  const { id, type, valueByType, isTypeSpoken, isTicked } = props.change;
+  const { id, type, valueByType, isTypeSpoken, isChecked } = props.change;
   const { originalValues, preview, setChoice } = props.voiceEntry;
   const labelByType = {
     percent: formatPercent(valueByType.percent),
@@ -32,13 +32,15 @@ export function DiscountChangeRow(props: ChangeProps<DiscountChange>) {
     <ChangeRow
       {...props}
       title={`${t('common.discount')} ${type ? labelByType[type] : formatDecimal(valueByType.percent)}`}
-      warning={isTicked ? getWarning() : undefined}
+      warning={isChecked ? getWarning() : undefined}
       amount={formatDeduction(preview.totals.discount)}
     >
       {!isTypeSpoken && (
         <SegmentedControl
           value={type}
-          onChange={(discountType) => setChoice(id, { discountType })}
+          onChange={(newType) =>
+            setChoice(id, { discountAnswer: { type: newType, value: valueByType.percent } })
+          }
           options={DISCOUNT_TYPES.map((value) => ({ value, label: labelByType[value] }))}
         />
       )}

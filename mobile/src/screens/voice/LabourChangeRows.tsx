@@ -29,11 +29,11 @@ export function LabourChangeRow(props: ChangeProps<LabourChange>) {
 export function RateChangeRow(props: ChangeProps<RateChange>) {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { rateCents, isTicked } = props.change;
+  const { rateCents, isChecked } = props.change;
   const { rate, labourEntries } = props.voiceEntry.originalValues;
   const oldRateCents = getParsedValue(parseRate(rate));
   const title = t('voice.rate', { rate: describePricePerUnit(rateCents, 'h', formatters) });
-  if (oldRateCents === undefined || !isTicked) return <ChangeRow {...props} title={title} />;
+  if (oldRateCents === undefined || !isChecked) return <ChangeRow {...props} title={title} />;
   if (oldRateCents === rateCents)
     return <ChangeRow {...props} title={title} detail={t('voice.unchanged')} />;
 

@@ -19,7 +19,7 @@ export function MaterialChangeRow(props: ChangeProps<MaterialChange>) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const getValidationMessage = useValidationMessage();
-  const { id, line, priceQuestion, isUnanswered, isTicked } = props.change;
+  const { id, line, priceQuestion, isUnanswered, isChecked } = props.change;
   const { setChoice } = props.voiceEntry;
   const source = line.priceListItemId ? ` · ${t('voice.fromPriceList')}` : '';
 
@@ -32,7 +32,7 @@ export function MaterialChangeRow(props: ChangeProps<MaterialChange>) {
           ? describeQuantity({ ...line, unit: line.unit || t('priceList.pieces') }, formatters)
           : describeMaterialPricing(line, formatters) + source
       }
-      warning={isUnanswered && isTicked ? t('voice.priceQuestion') : undefined}
+      warning={isUnanswered && isChecked ? t('voice.priceQuestion') : undefined}
       amount={formatters.formatMoney(calculateMaterialAmount(line))}
     >
       {priceQuestion && (

@@ -13,7 +13,7 @@ export function VoiceFooter({ voiceEntry }: { voiceEntry: VoiceEntryController }
   const { formatMoney } = useFormatters();
   const { changes, totals } = voiceEntry.preview;
   const unresolvedCount = changes.filter(
-    (change) => change.isTicked && !isApplicable(change),
+    (change) => change.isChecked && !isApplicable(change),
   ).length;
   return (
     <>

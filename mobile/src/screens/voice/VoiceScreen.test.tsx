@@ -1,6 +1,6 @@
 import { buildClient, buildJob, buildLabourEntry } from '@mastrino/core/testing';
 import { WORD_INTERVAL_MS } from '@mastrino/dev/adapters/speech/FakeSpeechRecognizer';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
   fillFields,
@@ -42,7 +42,7 @@ describe('the preview', () => {
     expect(screen.getByTestId('voice-total')).toHaveTextContent('€50.00');
   });
 
-  it('keeps an untick and a typed price while the text grows', async () => {
+  it('keeps an unchecked row and a typed price while the text grows', async () => {
     await typeText('2 ore, 3 prese');
     await pressElements('Add 2 h');
     await fillFields({ 'Unit cost of prese': '4' });
@@ -62,6 +62,15 @@ describe('leaving', () => {
   it('changes nothing on Discard', async () => {
     await pressElements('Discard');
     expect(screen.getByTestId('job-total')).toHaveTextContent('€60.00');
+  });
+
+  it('returns to the editor on a double tap', async () => {
+    const button = screen.getByRole('button', { name: 'Discard' });
+    await act(async () => {
+      await fireEvent.press(button);
+      await fireEvent.press(button);
+    });
+    expect(screen.getByTestId('job-total')).toBeVisible();
   });
 
   it('asks before Back discards the text', async () => {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import type { JobForm } from '../../forms/jobForm';
 import { setFieldValue } from '../../forms/setFieldValue';
 import { useAdapters } from '../../hooks/useAdapters';
@@ -27,6 +27,7 @@ export function useVoiceEntry(form: JobForm) {
   const [originalValues] = useState(() => form.getValues());
   const [draft, setDraft] = useState(createVoiceDraft);
   const allowLeaving = useUnsavedChangesGuard(draft.text.trim() !== '');
+  const isLeavingRef = useRef(false);
   const preview = buildVoicePreview(draft, {
     values: originalValues,
     priceList,
@@ -44,6 +45,9 @@ export function useVoiceEntry(form: JobForm) {
   }
 
   function leaveScreen() {
+    // A second tap would also close the editor.
+    if (isLeavingRef.current) return;
+    isLeavingRef.current = true;
     allowLeaving();
     router.back();
   }

@@ -29,7 +29,7 @@ import type { SpokenLine, VoiceDraft } from './voiceDraft';
 const materialLineSchema = createMaterialLineFormSchema('.');
 
 function createChangeState(draft: VoiceDraft, id: string, sourceText = ''): ChangeState {
-  return { id, sourceText, isTicked: !draft.choices[id]?.isUnticked };
+  return { id, sourceText, isChecked: !draft.choices[id]?.isUnchecked };
 }
 
 function getErrorCode(result: ParseResult<unknown>): ValidationCode | undefined {
@@ -136,8 +136,9 @@ export function listDiscountChanges(
   const { discount, sourceTexts } = draft.entry;
   if (!discount) return [];
   const isTypeSpoken = discount.type !== 'unspecified';
-  const type =
-    discount.type === 'unspecified' ? draft.choices.discount?.discountType : discount.type;
+  const answer = draft.choices.discount?.discountAnswer;
+  const answeredType = answer?.value === discount.value ? answer.type : undefined;
+  const type = discount.type === 'unspecified' ? answeredType : discount.type;
   const valueByType = {
     percent: discount.value,
     fixed: discount.type === 'fixed' ? discount.value : Math.round(discount.value * 100),

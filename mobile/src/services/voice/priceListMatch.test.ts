@@ -14,6 +14,10 @@ const PRICE_LIST = [
   ['Copper pipe', 'm'],
   ['Colla', 'kg'],
   ['Colla', 'sacco'],
+  ['Lastra di cartongesso', 'pz'],
+  ['Silicone tube', 'pcs'],
+  ['Rope 100 m', 'pcs'],
+  ['Paint 5 gal', 'pcs'],
 ].map(([name, unit]) => buildPriceListItem({ id: `${name}/${unit}`, name, unit }));
 
 it.each([
@@ -24,6 +28,8 @@ it.each([
   ['batteries', 'pcs', 'Battery/'],
   ['tape', 'rolls', 'Tape/roll'],
   ['colla', 'sacchi', 'Colla/sacco'],
+  ['cartongesso', 'lastre', 'Lastra di cartongesso/pz'],
+  ['silicone', 'tubes', 'Silicone tube/pcs'],
   ['sockets', '', 'Socket 16 A/pcs'],
 ])('matches %j in the unit %j', (name, unit, expectedId) => {
   expect(matchPriceList(PRICE_LIST, { name, unit, qty: '2' }).item?.id).toBe(expectedId);
@@ -32,6 +38,8 @@ it.each([
 it.each([
   ['a similar word', 'tap', '', []],
   ['another unit', 'tape', 'm', []],
+  ['a length in the name', 'rope', 'm', []],
+  ['a capacity in the name', 'paint', 'gal', []],
   ['another size', 'cavo 3x4', 'm', []],
   ['several sizes', 'cavo', 'm', ['Cavo 3x2.5/metri', 'Cavo 3x1.5/m']],
   ['several units', 'colla', '', ['Colla/kg', 'Colla/sacco']],

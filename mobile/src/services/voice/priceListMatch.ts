@@ -43,6 +43,12 @@ function listMissingWords(words: string[], availableWords: string[]): string[] {
   return words.filter((word) => !availableWords.some((other) => isSameWord(word, other)));
 }
 
+/** True for the bag of "Bag of cement", and false for a size: "Cable 100 m", "Paint 5 gal". */
+function containsPackageWord(words: string[], unit: string): boolean {
+  if (SIZE_WORD.test(unit)) return false;
+  return words.some((word, index) => isSameWord(word, unit) && !/\d/.test(words[index - 1] ?? ''));
+}
+
 function getOnlyItem(items: PriceListItem[]): PriceListItem | undefined {
   return items.length === 1 ? items[0] : undefined;
 }
@@ -58,11 +64,14 @@ export function matchPriceList(
   const spoken = getComparableParts(material);
   const candidates = priceList.filter((item) => {
     const { words, unit } = getComparableParts(item);
-    const hasUnit = material.unit === '' || isSameWord(spoken.unit, unit);
+    const hasUnit =
+      material.unit === '' ||
+      isSameWord(spoken.unit, unit) ||
+      (unit === '' && containsPackageWord(words, spoken.unit));
     return hasUnit && listMissingWords(spoken.words, words).length === 0;
   });
   const listExtraWords = (item: PriceListItem) =>
-    listMissingWords(getComparableParts(item).words, spoken.words);
+    listMissingWords(getComparableParts(item).words, [...spoken.words, spoken.unit]);
 
   const exactMatches = candidates.filter((item) => listExtraWords(item).length === 0);
   if (exactMatches.length > 0 || material.unitCostCents !== undefined)

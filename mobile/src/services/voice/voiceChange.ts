@@ -28,7 +28,7 @@ export type VoiceErrorCode =
 export interface ChangeState {
   id: string;
   sourceText: string;
-  isTicked: boolean;
+  isChecked: boolean;
   /** A price or the kind of a discount is missing. */
   isUnanswered?: boolean;
   errorCode?: VoiceErrorCode;
@@ -73,5 +73,5 @@ export function isApplicable(change: ChangeState): boolean {
 }
 
 export function isApplied(change: ChangeState): boolean {
-  return change.isTicked && isApplicable(change);
+  return change.isChecked && isApplicable(change);
 }

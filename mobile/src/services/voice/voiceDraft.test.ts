@@ -11,15 +11,15 @@ function setText(draft: VoiceDraft, text: string): VoiceDraft {
   return updateDraftText(draft, text, randomUUID);
 }
 
-/** Unticks the last line of `firstText`, then lists the unticked lines after `laterTexts`. */
-function listUntickedTexts([firstText = '', ...laterTexts]: string[]): string[] {
+/** Unchecks the last line of `firstText`, then lists the unchecked lines after `laterTexts`. */
+function listUncheckedTexts([firstText = '', ...laterTexts]: string[]): string[] {
   const firstDraft = setText(createVoiceDraft(), firstText);
   const lineId = firstDraft.lines.at(-1)?.id ?? '';
   const { lines, choices } = laterTexts.reduce(
     setText,
-    updateDraftChoice(firstDraft, lineId, { isUnticked: true }),
+    updateDraftChoice(firstDraft, lineId, { isUnchecked: true }),
   );
-  return lines.filter(({ id }) => choices[id]?.isUnticked).map((line) => line.sourceText);
+  return lines.filter(({ id }) => choices[id]?.isUnchecked).map((line) => line.sourceText);
 }
 
 it.each([
@@ -31,15 +31,15 @@ it.each([
   ['half a phrase hides it', ['2 ore', '2 ore 3', '2 ore 3 prese'], '2 ore'],
   ['its name is repeated before it', ['3 prese', '5 prese, 3 prese'], '3 prese'],
 ])('keeps a choice with its line when %s', (_title, texts, expectedText) => {
-  expect(listUntickedTexts(texts)).toEqual([expectedText]);
+  expect(listUncheckedTexts(texts)).toEqual([expectedText]);
 });
 
 it('gives no choice to a different line at the same position', () => {
-  expect(listUntickedTexts(['3 prese', '2 placche'])).toEqual([]);
+  expect(listUncheckedTexts(['3 prese', '2 placche'])).toEqual([]);
 });
 
 it('forgets the choices when the text is cleared', () => {
-  expect(listUntickedTexts(['2 ore', '', '2 ore'])).toEqual([]);
+  expect(listUncheckedTexts(['2 ore', '', '2 ore'])).toEqual([]);
 });
 
 it('keeps a text over the length limit without parsing it', () => {

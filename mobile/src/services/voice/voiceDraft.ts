@@ -10,10 +10,11 @@ import {
 
 /** The user's decisions about one change in the preview. */
 export interface VoiceChoice {
-  isUnticked?: boolean;
+  isUnchecked?: boolean;
   unitCostText?: string;
   priceListItemId?: string;
-  discountType?: 'percent' | 'fixed';
+  /** Holds only while the spoken number is `value`. */
+  discountAnswer?: { type: 'percent' | 'fixed'; value: number };
 }
 
 type ParsedLine = { sourceText: string } & (

@@ -124,9 +124,14 @@ describe('discount', () => {
     [undefined, 0],
     ['percent', 400],
     ['fixed', 1000],
-  ] as const)('reads a bare value as %s', (discountType, expectedCents) => {
-    const { totals } = previewText('1 ora sconto 10', { choices: { discount: { discountType } } });
-    expect(totals.discount).toBe(expectedCents);
+  ] as const)('reads a bare value as %s', (type, expectedCents) => {
+    const choices = { discount: { discountAnswer: type && { type, value: 10 } } };
+    expect(previewText('1 ora sconto 10', { choices }).totals.discount).toBe(expectedCents);
+  });
+
+  it('asks again when the bare value changes', () => {
+    const choices = { discount: { discountAnswer: { type: 'percent', value: 10 } } } as const;
+    expect(previewText('sconto 50', { choices }).changes[0]?.isUnanswered).toBe(true);
   });
 });
 
@@ -157,13 +162,13 @@ describe('limits', () => {
     expect(previewText('1 ora, 2 ore', { job: { labourEntries } }).values.notes).toBe('2 ore');
   });
 
-  it('counts no unticked material towards the limit', () => {
+  it('counts no unchecked material towards the limit', () => {
     const materialLines = Array.from({ length: LIMITS.materialLinesPerJob - 1 }, () =>
       buildMaterialLine(),
     );
     const { changes } = previewText('1 presa a 4, 2 placche a 3, 3 tappi a 1', {
       job: { materialLines },
-      choices: { 'line-1': { isUnticked: true } },
+      choices: { 'line-1': { isUnchecked: true } },
     });
     expect(changes.filter((change) => change.errorCode)).toMatchObject([
       { id: 'line-3', errorCode: 'tooManyMaterialLines' },
@@ -187,13 +192,13 @@ describe('notes', () => {
     expect(values.notes).toBe('Citofono Rossi\nrichiamare lunedì');
   });
 
-  it('keeps the words of an unticked change', () => {
-    const { values } = previewText('tariffa 35', { choices: { rate: { isUnticked: true } } });
+  it('keeps the words of an unchecked change', () => {
+    const { values } = previewText('tariffa 35', { choices: { rate: { isUnchecked: true } } });
     expect(values).toEqual({ ...EMPTY_JOB, notes: 'tariffa 35' });
   });
 
-  it('drops those words when their row is unticked too', () => {
-    const choices = { rate: { isUnticked: true }, skipped: { isUnticked: true } };
+  it('drops those words when their row is unchecked too', () => {
+    const choices = { rate: { isUnchecked: true }, skipped: { isUnchecked: true } };
     expect(previewText('tariffa 35', { choices }).values).toEqual(EMPTY_JOB);
   });
 });

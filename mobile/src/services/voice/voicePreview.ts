@@ -50,7 +50,7 @@ function applyChange(
   }
 }
 
-/** Lists what `draft` would change in the job, and applies the ticked changes to a copy of it. */
+/** Lists what `draft` would change in the job, and applies the checked changes to a copy of it. */
 export function buildVoicePreview(draft: VoiceDraft, context: VoiceContext): VoicePreview {
   const changes: VoiceChange[] = [];
   let { values } = context;
