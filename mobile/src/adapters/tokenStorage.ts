@@ -1,6 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 
 export interface TokenStorage {
+  /** Resolves with `null` if the token is missing or unreadable. */
   readToken(): Promise<string | null>;
   writeToken(token: string): Promise<void>;
   deleteToken(): Promise<void>;
@@ -9,7 +10,12 @@ export interface TokenStorage {
 const TOKEN_KEY = 'sessionToken';
 
 export const secureTokenStorage: TokenStorage = {
-  readToken: () => SecureStore.getItemAsync(TOKEN_KEY),
-  writeToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
+  // A keystore fault can be permanent. It must cost a sign-in, not access to the local data.
+  readToken: () => SecureStore.getItemAsync(TOKEN_KEY).catch(() => null),
+  writeToken: (token) =>
+    SecureStore.setItemAsync(TOKEN_KEY, token, {
+      // By default an iOS backup copies the token to a new phone, and both share one session.
+      keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    }),
   deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
 };
