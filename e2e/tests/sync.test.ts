@@ -5,6 +5,7 @@ import { setUpEnvironment } from '../support/setUpEnvironment';
 
 const environment = setUpEnvironment();
 const CLIENT_CHANGE = { entity: 'client', record: buildClient() } as const;
+const TODAY_UTC = new Date().toISOString().slice(0, 10);
 
 it('acceptance check 12: a second device restores clients, jobs, the price list and settings', async () => {
   const account = await environment.createAccount();
@@ -42,12 +43,29 @@ it('a job made offline goes from "Pending 1 change" to Synced when the network r
   await phone.expectVisible('Synced');
 });
 
+it('keeps the work that two phones add to the same job', async () => {
+  const account = await environment.createAccount([
+    CLIENT_CHANGE,
+    { entity: 'job', record: buildJob({ date: TODAY_UTC }) },
+  ]);
+  const firstPhone = await environment.openPhone(account, { timezoneId: 'UTC' });
+  const secondPhone = await environment.openPhone(account, { timezoneId: 'UTC' });
+  await firstPhone.tapElements('Counter sockets', '+1 h');
+  await secondPhone.tapElements('Counter sockets', '+30 min');
+  await secondPhone.fillFields({ Rate: '50' });
+  await secondPhone.tapElements('Save', 'Cloud', 'Sync now');
+  await secondPhone.expectVisible('Synced');
+
+  await firstPhone.tapElements('Save', 'Cloud', 'Sync now', 'Back');
+  await firstPhone.expectVisible('€75.00');
+});
+
 it('a pull keeps the scroll position of Home', async () => {
   const jobs = Array.from({ length: 28 }, (_, index) =>
     buildJob({
       id: `job-${index + 10}`,
       title: `Visit ${index}`,
-      date: new Date().toISOString().slice(0, 10),
+      date: TODAY_UTC,
     }),
   );
   const account = await environment.createAccount([

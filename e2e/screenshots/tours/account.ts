@@ -13,14 +13,20 @@ export async function runTour({ phone, t, signIn, captureScreen }: TourContext):
   await captureScreen('reset-request');
   await phone.tapElements(t('account.sendCode'));
   await captureScreen('reset-code');
-  await phone.tapElements(t('common.close'), t('account.switchToCreate'));
+  await phone.tapElements(t('common.close'), t('common.discard'), t('account.switchToCreate'));
   await captureScreen('create');
 
   await phone.tapElements(t('account.switchToSignIn'));
-  await signIn([]);
+  const { password } = await signIn([]);
   await captureScreen('empty-home');
   await phone.tapElements(t('clients.title'));
   await captureScreen('empty-clients');
   await phone.tapElements(t('common.back'), t('priceList.title'));
   await captureScreen('empty-price-list');
+
+  await phone.tapElements(t('common.back'), t('settings.title'), t('account.delete'));
+  await phone.fillFields({ [t('account.password')]: password });
+  await phone.tapElements(t('account.deleteConfirm'));
+  await phone.expectVisible(t('account.deleted'));
+  await captureScreen('deleted');
 }

@@ -28,6 +28,8 @@ export async function runTour({
   server.switches.delayMs = 0;
   await phone.expectVisible(t('cloud.state.error'));
   await captureScreen('error');
-  await phone.tapElements(t('account.signInAgain'));
+  await phone.tapElements(t('common.back'));
+  await captureScreen('sign-in-badge');
+  await phone.tapElements(t('cloud.title'), t('account.signInAgain'));
   await captureScreen('sign-in-again');
 }

@@ -34,6 +34,7 @@ export const accountMessages = defineMessages({
     code: 'Code',
     newPassword: 'New password',
     changePassword: 'Change password',
+    passwordChanged: 'Password changed',
     requestAnotherCode: 'Get another code',
     invalidResetCode: 'That code is wrong or has expired.',
     resetUnavailable: 'Password reset is unavailable at the moment.',
@@ -49,6 +50,7 @@ export const accountMessages = defineMessages({
     deleteWarning:
       'This deletes {{email}} with every job, client and file, from the cloud and from this phone. It cannot be undone.',
     deleteConfirm: 'Delete everything',
+    deleted: 'Account deleted',
   },
   it: {
     tagline: 'Ogni lavoro, contato al centesimo',
@@ -82,6 +84,7 @@ export const accountMessages = defineMessages({
     code: 'Codice',
     newPassword: 'Nuova password',
     changePassword: 'Cambia password',
+    passwordChanged: 'Password cambiata',
     requestAnotherCode: 'Richiedi un altro codice',
     invalidResetCode: 'Il codice è errato o scaduto.',
     resetUnavailable: 'Al momento non è possibile reimpostare la password.',
@@ -97,5 +100,6 @@ export const accountMessages = defineMessages({
     deleteWarning:
       'L’account {{email}} viene eliminato con ogni lavoro, cliente e file, dal cloud e da questo telefono. Non si può annullare.',
     deleteConfirm: 'Elimina tutto',
+    deleted: 'Account eliminato',
   },
 });

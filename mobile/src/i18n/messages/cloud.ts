@@ -21,6 +21,7 @@ export const cloudMessages = defineMessages({
       pending: '{{pendingCount}} pending',
       offline: 'Offline',
       error: 'Error',
+      signIn: 'Sign in',
     },
     detail: {
       synced: 'All your work is safe in the cloud.',
@@ -81,6 +82,7 @@ export const cloudMessages = defineMessages({
       pending: '{{pendingCount}} in attesa',
       offline: 'Offline',
       error: 'Errore',
+      signIn: 'Accedi',
     },
     detail: {
       synced: 'Tutto il tuo lavoro è al sicuro nel cloud.',

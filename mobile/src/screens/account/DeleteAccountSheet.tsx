@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
+import { showToast } from '../../components/Toasts';
 import { passwordFormSchema } from '../../forms/accountForms';
 import { useAccount } from '../../hooks/useAccount';
 import { useSessionManager } from '../../hooks/useSessionManager';
@@ -16,7 +17,10 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const { form, submission } = useAccountForm(
     passwordFormSchema,
     { password: '' },
-    ({ password }) => sessionManager.deleteAccount(account, password),
+    async ({ password }) => {
+      await sessionManager.deleteAccount(account, password);
+      showToast(t('account.deleted'));
+    },
   );
   return (
     <Sheet title={t('account.delete')} onClose={onClose}>

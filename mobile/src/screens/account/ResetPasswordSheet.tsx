@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { FormTextField } from '../../components/FormTextField';
 import { Sheet } from '../../components/Sheet';
+import { showToast } from '../../components/Toasts';
 import { Typography } from '../../components/Typography';
 import { emailFormSchema, resetPasswordFormSchema } from '../../forms/accountForms';
 import { useSessionManager } from '../../hooks/useSessionManager';
@@ -22,7 +23,8 @@ export function ResetPasswordSheet({
   const { t } = useTranslation();
   const [{ email, isCodeSent }, setProgress] = useState({ email: initialEmail, isCodeSent: false });
   return (
-    <Sheet title={t('account.resetTitle')} onClose={onClose}>
+    // Starting again sends a new code, which invalidates the one in the user's inbox.
+    <Sheet title={t('account.resetTitle')} hasUnsavedChanges={isCodeSent} onClose={onClose}>
       {isCodeSent ? (
         <NewPasswordStep
           email={email}
@@ -71,6 +73,7 @@ function NewPasswordStep({
     { code: '', password: '' },
     async (values) => {
       await sessionManager.resetPassword({ ...values, email });
+      showToast(t('account.passwordChanged'));
       onDone();
     },
   );

@@ -42,6 +42,12 @@ describe('Sign-in', () => {
     expect(screen.getByTestId('month-total')).toBeOnTheScreen();
   });
 
+  it('asks before closing a reset whose code was sent', async () => {
+    await fillCredentials();
+    await pressElements('Forgot your password?', 'Send code', 'Close');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('says when the server cannot send reset codes', async () => {
     const { adapters } = await fillCredentials();
     adapters.apiClient.error = new ApiError('resetUnavailable', 'No mail server');

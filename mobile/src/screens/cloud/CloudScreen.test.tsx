@@ -63,6 +63,13 @@ describe('Cloud', () => {
     expectText(/Invalid title/);
   });
 
+  it("asks for sign-in on Home's badge when the session has expired", async () => {
+    const { adapters } = await renderApp();
+    adapters.apiClient.error = new ApiError('sessionExpired', 'Expired');
+    await pressElements('Cloud', 'Sync now', 'Back');
+    expectText('Sign in');
+  });
+
   it('resumes after signing in again on an expired session', async () => {
     const apiClient = await openCloudAfterEdit();
     apiClient.error = new ApiError('sessionExpired', 'Expired');
