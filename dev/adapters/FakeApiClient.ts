@@ -2,7 +2,7 @@ import type { PullResponse, PushResponse, RecordChange, SessionResponse } from '
 import type { ApiClient } from '@mastrino/mobile/src/services/api/apiClient';
 import type { ApiError } from '@mastrino/mobile/src/services/api/ApiError';
 
-/** Answers from its own fields, for tests that need no real server. */
+/** Responds from its own fields, for tests that need no real server. */
 export class FakeApiClient implements ApiClient {
   /** Fails every call while it is set. */
   error?: ApiError;

@@ -10,7 +10,7 @@ import {
   PanelSwitch,
   PanelText,
 } from '../../preview/PanelControls';
-import { OWNERSHIP_STATES, PURCHASE_ANSWERS } from './FakeBilling';
+import { OWNERSHIP_STATES, PURCHASE_OUTCOMES } from './FakeBilling';
 import { previewBilling } from './previewAdapters';
 import { setTrialTimeLeft } from './setTrialTimeLeft';
 
@@ -30,7 +30,7 @@ function TrialControls() {
 
 function StoreControls() {
   const { store } = previewBilling;
-  const { ownership, purchaseAnswer, isUnreachable } = useStore(store);
+  const { ownership, purchaseOutcome, isUnreachable } = useStore(store);
   return (
     <PanelSection title="Store">
       <PanelText>Pro is {ownership}</PanelText>
@@ -41,9 +41,9 @@ function StoreControls() {
       />
       <PanelText>The next purchase is</PanelText>
       <PanelChoice
-        options={PURCHASE_ANSWERS}
-        value={purchaseAnswer}
-        onChange={(value) => store.setState({ purchaseAnswer: value })}
+        options={PURCHASE_OUTCOMES}
+        value={purchaseOutcome}
+        onChange={(value) => store.setState({ purchaseOutcome: value })}
       />
       {ownership === 'awaiting payment' && (
         <PanelButton

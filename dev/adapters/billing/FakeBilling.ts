@@ -3,24 +3,24 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export const FAKE_PRICE = '€19.99';
 export const OWNERSHIP_STATES = ['not owned', 'owned', 'owned after restore'] as const;
-export const PURCHASE_ANSWERS = ['paid', 'cancelled', 'pending', 'failed'] as const;
+export const PURCHASE_OUTCOMES = ['paid', 'cancelled', 'pending', 'failed'] as const;
 
 export interface FakeBillingState {
   ownership: (typeof OWNERSHIP_STATES)[number] | 'awaiting payment';
-  purchaseAnswer: (typeof PURCHASE_ANSWERS)[number];
+  purchaseOutcome: (typeof PURCHASE_OUTCOMES)[number];
   isUnreachable: boolean;
 }
 
 export const INITIAL_BILLING_STATE: FakeBillingState = {
   ownership: 'not owned',
-  purchaseAnswer: 'paid',
+  purchaseOutcome: 'paid',
   isUnreachable: false,
 };
 
-/** Stands in for the App Store and Google Play, and answers from `store`. */
+/** Stands in for the App Store and Google Play, and responds from `store`. */
 export class FakeBilling implements Billing {
-  /** Awaited before each answer. Replace it to delay or fail the store. */
-  beforeAnswer = () => Promise.resolve();
+  /** Awaited before each response. Replace it to delay or fail the store. */
+  beforeResponse = () => Promise.resolve();
 
   constructor(
     readonly store: StoreApi<FakeBillingState> = createStore(() => INITIAL_BILLING_STATE),
@@ -36,8 +36,8 @@ export class FakeBilling implements Billing {
   }
 
   async purchasePro(): Promise<PurchaseResult> {
-    const { purchaseAnswer } = await this.readState();
-    switch (purchaseAnswer) {
+    const { purchaseOutcome } = await this.readState();
+    switch (purchaseOutcome) {
       case 'paid':
         this.setOwnership('owned');
         return 'owned';
@@ -47,7 +47,7 @@ export class FakeBilling implements Billing {
       case 'cancelled':
         return 'cancelled';
       case 'failed':
-        throw new Error("The fake store's purchaseAnswer is 'failed'");
+        throw new Error("The fake store's purchaseOutcome is 'failed'");
     }
   }
 
@@ -69,7 +69,7 @@ export class FakeBilling implements Billing {
   }
 
   private async readState(): Promise<FakeBillingState> {
-    await this.beforeAnswer();
+    await this.beforeResponse();
     const state = this.store.getState();
     if (state.isUnreachable) throw new Error('The fake store is unreachable');
     return state;

@@ -24,7 +24,7 @@ const hydration = store.persist.rehydrate();
 /** Keeps its state across restarts, and follows the panel's network switches. */
 export const previewBilling = new FakeBilling(store);
 
-previewBilling.beforeAnswer = async () => {
+previewBilling.beforeResponse = async () => {
   await hydration;
   const { delayMs, isOffline } = switchStore.getState();
   await delay(delayMs);

@@ -4,7 +4,7 @@ const DATABASE_NAME = 'ownership';
 const PRO_UNLOCKED_KEY = 'proUnlocked';
 
 /**
- * Caches the store's last answer. A purchase belongs to the phone's store account, so it is kept
+ * Caches the store's last response. A purchase belongs to the phone's store account, so it is kept
  * outside every account's database and never syncs.
  */
 export function createOwnershipRepository({ openStorage }: Pick<Adapters, 'openStorage'>) {

@@ -20,9 +20,9 @@ it.each([
   ['getPrice', 'getPrice', '19,99 €'],
   ['purchasePro', 'purchase', 'pending'],
   ['restore', 'restore', 'notOwned'],
-] as const)('%s asks the store about the pro product', async (method, nativeMethod, answer) => {
-  mockModule[nativeMethod].mockResolvedValue(answer);
-  expect(await billing[method]()).toBe(answer);
+] as const)('%s asks the store about the pro product', async (method, nativeMethod, response) => {
+  mockModule[nativeMethod].mockResolvedValue(response);
+  expect(await billing[method]()).toBe(response);
   expect(mockModule[nativeMethod]).toHaveBeenCalledWith('app.mastrino.pro');
 });
 

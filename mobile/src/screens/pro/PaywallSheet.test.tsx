@@ -57,7 +57,7 @@ describe("Home's badge", () => {
 
 describe('the paywall', () => {
   it('stays open, without an error, after a cancelled purchase', async () => {
-    await openPaywall({ purchaseAnswer: 'cancelled' });
+    await openPaywall({ purchaseOutcome: 'cancelled' });
     await pressElements(UNLOCK_BUTTON);
     expect(screen.getByText(UNLOCK_BUTTON)).toBeOnTheScreen();
     expect(screen.queryByText(/did not go through/)).toBeNull();
@@ -65,7 +65,7 @@ describe('the paywall', () => {
   });
 
   it('reports a failed purchase', async () => {
-    await openPaywall({ purchaseAnswer: 'failed' });
+    await openPaywall({ purchaseOutcome: 'failed' });
     await pressElements(UNLOCK_BUTTON);
     expect(screen.getByText('The purchase did not go through. Try again.')).toBeOnTheScreen();
     expect(screen).toHavePathname('/');
@@ -73,9 +73,9 @@ describe('the paywall', () => {
 
   it('starts one store request at a time', async () => {
     const billing = await openPaywall();
-    billing.beforeAnswer = jest.fn(() => new Promise(() => {}));
+    billing.beforeResponse = jest.fn(() => new Promise(() => {}));
     await pressElements(UNLOCK_BUTTON, UNLOCK_BUTTON, 'Restore purchase');
-    expect(billing.beforeAnswer).toHaveBeenCalledTimes(1);
+    expect(billing.beforeResponse).toHaveBeenCalledTimes(1);
   });
 
   it('runs the action after a restore', async () => {
@@ -92,7 +92,7 @@ describe('the paywall', () => {
 
   it('stops waiting for the price after 15 s', async () => {
     const { adapters } = await renderWithStore();
-    adapters.billing.beforeAnswer = () => new Promise(() => {});
+    adapters.billing.beforeResponse = () => new Promise(() => {});
     await pressElements(LOCKED_ACTION);
     expect(screen.getByLabelText('Getting the price…')).toBeDisabled();
     await advanceTime(15_000);
@@ -109,7 +109,7 @@ describe('the paywall', () => {
 
 describe('a pending purchase', () => {
   async function startPendingPurchase() {
-    const billing = await openPaywall({ purchaseAnswer: 'pending' });
+    const billing = await openPaywall({ purchaseOutcome: 'pending' });
     await pressElements(UNLOCK_BUTTON);
     return function settlePurchase() {
       billing.setOwnership('owned');
@@ -121,6 +121,12 @@ describe('a pending purchase', () => {
     await startPendingPurchase();
     expect(screen.getByText(/^Your payment is pending/)).toBeOnTheScreen();
     expect(screen).toHavePathname('/');
+  });
+
+  it('is not reported as missing by a restore', async () => {
+    await startPendingPurchase();
+    await pressElements('Restore purchase');
+    expect(screen.getByText('The store has not confirmed your payment yet.')).toBeOnTheScreen();
   });
 
   it('runs the action if it settles while the paywall is open', async () => {

@@ -10,7 +10,10 @@ export function useRestorePurchase(onError?: (error: unknown) => void) {
   const { entitlement } = useAccount();
   return useAsyncAction(async () => {
     const result = await entitlement.restorePurchase();
-    if (result === 'notOwned') throw new UserError('pro.nothingToRestore');
+    if (result === 'notOwned') {
+      const { isPurchasePending } = entitlement.store.getState();
+      throw new UserError(isPurchasePending ? 'pro.stillPending' : 'pro.nothingToRestore');
+    }
     if (result === 'owned') showToast(t('pro.restored'));
   }, onError);
 }

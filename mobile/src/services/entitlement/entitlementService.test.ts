@@ -29,11 +29,11 @@ async function startProService() {
   return startService();
 }
 
-/** Leaves the next ownership query unanswered until the returned function is called. */
-function deferOwnershipAnswer() {
+/** Leaves the next ownership query unresolved until the returned function is called. */
+function deferOwnershipQuery() {
   let resolveQuery: (isOwned: boolean) => void;
-  const answer = new Promise<boolean>((resolve) => (resolveQuery = resolve));
-  jest.spyOn(adapters.billing, 'isOwned').mockReturnValueOnce(answer);
+  const response = new Promise<boolean>((resolve) => (resolveQuery = resolve));
+  jest.spyOn(adapters.billing, 'isOwned').mockReturnValueOnce(response);
   return (isOwned: boolean) => {
     resolveQuery(isOwned);
     return flushPromises();
@@ -85,13 +85,13 @@ describe('ownership', () => {
     expect((await startProService()).getStatus()).toBe('pro');
   });
 
-  it('starts from the cached answer without waiting for the store', async () => {
+  it('starts from the cached response without waiting for the store', async () => {
     (await startProService()).stop();
-    deferOwnershipAnswer();
+    deferOwnershipQuery();
     expect((await startService()).getStatus()).toBe('pro');
   });
 
-  it('keeps the last answer while the store is unreachable', async () => {
+  it('keeps the last response while the store is unreachable', async () => {
     (await startProService()).stop();
     adapters.billing.store.setState({ isUnreachable: true });
     expect((await startService()).getStatus()).toBe('pro');
@@ -118,16 +118,16 @@ describe('ownership', () => {
   });
 
   it('ignores a slow "not owned" that was requested before the purchase', async () => {
-    const answerQuery = deferOwnershipAnswer();
+    const resolveQuery = deferOwnershipQuery();
     const service = await startService();
     await service.purchasePro();
-    await answerQuery(false);
+    await resolveQuery(false);
     expect(service.getStatus()).toBe('pro');
   });
 });
 
 describe('purchasePro', () => {
-  it('unlocks pro without a second answer from the store', async () => {
+  it('unlocks pro without a second response from the store', async () => {
     const service = await startService();
     jest.spyOn(adapters.billing, 'isOwned').mockRejectedValue(new Error('Network error'));
     await service.purchasePro();
@@ -146,7 +146,7 @@ describe('purchasePro', () => {
   });
 
   it('changes nothing when cancelled', async () => {
-    adapters.billing.store.setState({ purchaseAnswer: 'cancelled' });
+    adapters.billing.store.setState({ purchaseOutcome: 'cancelled' });
     const service = await startService();
     const initialState = service.getState();
     await service.purchasePro();
@@ -154,7 +154,7 @@ describe('purchasePro', () => {
   });
 
   it('changes nothing when it fails', async () => {
-    adapters.billing.store.setState({ purchaseAnswer: 'failed' });
+    adapters.billing.store.setState({ purchaseOutcome: 'failed' });
     const service = await startService();
     const initialState = service.getState();
     await expect(service.purchasePro()).rejects.toMatchObject({ messageKey: 'pro.purchaseFailed' });
@@ -162,7 +162,7 @@ describe('purchasePro', () => {
   });
 
   it('unlocks a pending purchase only once it settles', async () => {
-    adapters.billing.store.setState({ purchaseAnswer: 'pending' });
+    adapters.billing.store.setState({ purchaseOutcome: 'pending' });
     const service = await startService();
     await service.purchasePro();
     await flushPromises();
@@ -214,11 +214,11 @@ describe('a stopped service', () => {
     expect(isOwned).not.toHaveBeenCalled();
   });
 
-  it('ignores an answer that was in flight', async () => {
-    const answerQuery = deferOwnershipAnswer();
+  it('ignores an response that was in flight', async () => {
+    const resolveQuery = deferOwnershipQuery();
     const service = await startService();
     service.stop();
-    await answerQuery(true);
+    await resolveQuery(true);
     expect(service.getStatus()).toBe('expired');
   });
 });

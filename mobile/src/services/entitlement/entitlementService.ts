@@ -6,7 +6,7 @@ import { UserError } from '../../utils/UserError';
 import { getMsUntilNextTrialDay, getTrialDaysLeft, TRIAL_DURATION_MS } from './trial';
 
 export interface EntitlementState {
-  /** The store's last definite answer. */
+  /** The store's last definite response. */
   proUnlocked: boolean;
   /** Not stored, because neither store reports a pending payment that was declined. */
   isPurchasePending: boolean;
@@ -52,7 +52,7 @@ export async function startEntitlementService({
     trialDaysLeft: 0,
   }));
   let trialTimer: ReturnType<typeof setTimeout> | undefined;
-  /** Counts ownership queries, so that a slow answer cannot overwrite a newer one. */
+  /** Counts ownership queries, so that a slow response cannot overwrite a newer one. */
   let queryCount = 0;
   let appliedQueryNumber = 0;
 
@@ -68,7 +68,7 @@ export async function startEntitlementService({
     if (queryNumber < appliedQueryNumber) return;
     appliedQueryNumber = queryNumber;
     store.setState({ proUnlocked: isOwned, ...(isOwned && { isPurchasePending: false }) });
-    // A full disk must not withhold a purchase. The store's next answer repeats the write.
+    // A full disk must not withhold a purchase. The store's next response repeats the write.
     repository.writeProUnlocked(isOwned).catch(console.error);
   }
 
@@ -76,7 +76,7 @@ export async function startEntitlementService({
     const queryNumber = ++queryCount;
     billing.isOwned().then(
       (isOwned) => applyOwnership(isOwned, queryNumber),
-      // An unreachable store keeps the last answer.
+      // An unreachable store keeps the last response.
       () => undefined,
     );
   }
@@ -123,7 +123,7 @@ export async function startEntitlementService({
     stop() {
       clearTimeout(trialTimer);
       for (const unsubscribe of unsubscribers) unsubscribe();
-      // Answers still in flight could overwrite the cache of the next account's service.
+      // Responses still in flight could overwrite the cache of the next account's service.
       appliedQueryNumber = Infinity;
     },
   };
