@@ -65,7 +65,11 @@ export function JobEditor({ seed }: { seed: EditorSeed }) {
       )}
       <ClientAndDateFields form={form} isReadOnly={isReadOnly} onReveal={scrollToTop} />
       <TitleAndRateFields form={form} isReadOnly={isReadOnly} />
-      <LabourSection form={form} isReadOnly={isReadOnly} />
+      <LabourSection
+        form={form}
+        isReadOnly={isReadOnly}
+        storedEntries={seed.baseline?.labourEntries}
+      />
       <MaterialsSection form={form} isReadOnly={isReadOnly} />
       {!isReadOnly && <DiscountSection form={form} />}
       <AttachmentsSection form={form} isReadOnly={isReadOnly} />

@@ -11,6 +11,7 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useFormatters } from '../../hooks/useFormatters';
 import { describePricePerUnit } from '../../i18n/describeLines';
 import { addLabourTime } from '../../services/jobs/addLabourTime';
+import type { LabourEntryContent } from '../../services/jobs/jobContent';
 import { LabourEntrySheet } from './LabourEntrySheet';
 import { LineRow } from './LineRow';
 import type { EditorSectionProps } from './sectionProps';
@@ -18,7 +19,11 @@ import { useLineList } from './useLineList';
 
 const QUICK_ADD_MINUTES = [30, 60];
 
-export function LabourSection({ form: { control }, isReadOnly }: EditorSectionProps) {
+export function LabourSection({
+  form: { control },
+  isReadOnly,
+  storedEntries,
+}: EditorSectionProps & { storedEntries?: LabourEntryContent[] }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { createId } = useAdapters();
@@ -27,7 +32,7 @@ export function LabourSection({ form: { control }, isReadOnly }: EditorSectionPr
   const list = useLineList(entries, onChange, LIMITS.labourEntriesPerJob);
 
   function addTime(minutes: number) {
-    const changedEntries = addLabourTime(entries, minutes, createId);
+    const changedEntries = addLabourTime(entries, minutes, createId, storedEntries);
     if (list.checkLineCount(changedEntries.length)) onChange(changedEntries);
   }
 

@@ -7,6 +7,14 @@ describe('addLabourTime', () => {
     ]);
   });
 
+  it('starts a new entry after a stored one', () => {
+    const entry = { id: 'old', minutes: 60 };
+    expect(addLabourTime([entry], 30, () => 'new', [entry])).toEqual([
+      entry,
+      { id: 'new', minutes: 30 },
+    ]);
+  });
+
   it.each([{ rateCents: 0 }, { note: 'Travel' }, { minutes: 1440 }])(
     'starts a new entry after one with %j',
     (fields) => {
