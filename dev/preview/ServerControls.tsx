@@ -13,7 +13,7 @@ export function ServerControls() {
 
   async function showLatestMail() {
     const { data } = await controlClient.get<{ messages: { text: string }[] }>('/mailbox');
-    setMailText(data.messages.at(-1)?.text ?? 'No mail has been sent.');
+    setMailText(data.messages.at(0)?.text ?? 'No mail has been sent.');
   }
 
   return (
@@ -36,9 +36,10 @@ export function ServerControls() {
       {session.status === 'signedIn' && (
         <PanelButton
           label="Expire the session"
-          onPress={() =>
-            controlClient.delete(`/accounts/${session.account.session.userId}/sessions`)
-          }
+          onPress={async () => {
+            await controlClient.delete(`/accounts/${session.account.session.userId}/sessions`);
+            await session.account.sync.syncNow();
+          }}
         />
       )}
       <PanelButton label="Show the latest mail" onPress={showLatestMail} />

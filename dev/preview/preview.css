@@ -12,3 +12,8 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* As on a phone, a text may shrink below its longest word. */
+[dir='auto'] {
+  min-width: 0;
+}
