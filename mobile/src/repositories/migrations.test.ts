@@ -1,5 +1,11 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { InMemoryStorage } from '@mastrino/dev/adapters/InMemoryStorage';
+import { mapValues } from 'es-toolkit';
+import { LocalDatabase } from './LocalDatabase';
 import { upgradeStorageFormat } from './migrations';
+
+const FIXTURE_DIRECTORY = join(__dirname, 'fixtures');
 
 function createStorage(formatVersion: string) {
   return new InMemoryStorage(new Map([['formatVersion', formatVersion]]));
@@ -27,4 +33,24 @@ describe('upgradeStorageFormat', () => {
     });
     expect(storage.entries.get('formatVersion')).toBe(version);
   });
+});
+
+// storage.json is what that format left on a phone, and never changes. expected.json holds the
+// rows of each table as the current code must read them.
+it.each(readdirSync(FIXTURE_DIRECTORY))('opens every row of the %s fixture', async (name) => {
+  const readJson = (fileName: string) =>
+    JSON.parse(readFileSync(join(FIXTURE_DIRECTORY, name, fileName), 'utf8'));
+  const storage = new InMemoryStorage(new Map(Object.entries(readJson('storage.json'))));
+
+  const database = await LocalDatabase.open(storage);
+
+  const jobIds = await database.listJobIdsWithLines();
+  const jobLines = await database.runTransaction(async (transaction) => {
+    await transaction.loadJobLines(jobIds);
+    return new Map(jobIds.map((jobId) => [jobId, transaction.getJobLines(jobId)]));
+  });
+  const tables = { ...database.getTables(), jobLines };
+  expect(mapValues(tables, (table) => Object.fromEntries(table))).toEqual(
+    readJson('expected.json'),
+  );
 });
