@@ -5,6 +5,7 @@ import {
   runConcurrently,
   setUpDatabase,
   setUpDirectory,
+  setUpServer,
   setUpServerProcess,
   waitForPartialFiles,
   waitUntil,
@@ -56,6 +57,14 @@ describe('start', () => {
     const environment = { DATABASE_URL: database.url, MEDIA_DIRECTORY: __filename };
     await expect(setUpServerProcess(environment)).rejects.toThrow(
       'code 1:\nMEDIA_DIRECTORY is unusable: ENOTDIR',
+    );
+  });
+
+  test('fails with the cause when the port is in use', async () => {
+    const { url } = await setUpServer({ databaseUrl: database.url });
+    const environment = { DATABASE_URL: database.url, PORT: new URL(url).port };
+    await expect(setUpServerProcess(environment)).rejects.toThrow(
+      'code 1:\nPORT or HOST is unusable: listen EADDRINUSE',
     );
   });
 

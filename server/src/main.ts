@@ -42,7 +42,9 @@ runCommand(async () => {
   if (!dependencies.mailer) logger.warn('SMTP_URL is not set: password reset is unavailable');
 
   const stopSignal = waitForStopSignal();
-  const server = await startHttpServer(createApp(dependencies), config.PORT, config.HOST);
+  const server = await startHttpServer(createApp(dependencies), config.PORT, config.HOST).catch(
+    rethrowAsConfigError('PORT or HOST'),
+  );
   const stopMaintenance = scheduleMaintenance(dependencies);
   logger.info({ port: server.port }, 'listening');
 
