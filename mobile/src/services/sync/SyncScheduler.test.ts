@@ -48,6 +48,21 @@ describe('SyncScheduler', () => {
     },
   );
 
+  it('syncs at once when the app leaves the foreground with a queued op', async () => {
+    const { runSync, recordStore, foregroundMonitor } = await startScheduler();
+    const pendingOp = new Map([['job:job-1', { entity: 'job', id: 'job-1' } as const]]);
+    recordStore.setState(({ tables }) => ({ tables: { ...tables, pendingOp } }));
+    foregroundMonitor.emitValue(false);
+    expect(runSync).toHaveBeenCalledTimes(2);
+  });
+
+  it('counts as connected after a sync succeeds although no return was reported', async () => {
+    const { scheduler, networkMonitor } = await startScheduler();
+    networkMonitor.emitValue(false);
+    await scheduler.syncNow();
+    expect(scheduler.store.getState().isConnected).toBe(true);
+  });
+
   it('answers any number of requests during a run with one more run after it', async () => {
     const { runSync, scheduler } = await startScheduler(
       jest.fn(() => new Promise((resolve) => setTimeout(resolve, 1000))),

@@ -48,7 +48,8 @@ export class SyncScheduler {
         if (isConnected) void this.syncNow();
       }),
       foregroundMonitor.subscribe((isForeground) => {
-        if (isForeground) void this.syncNow();
+        // Timers stop in the background, so queued ops are sent on leaving the foreground.
+        if (isForeground || recordStore.getState().tables.pendingOp.size > 0) void this.syncNow();
       }),
     ];
     void this.syncNow();
@@ -82,10 +83,12 @@ export class SyncScheduler {
   private async runOnce(): Promise<void> {
     clearTimeout(this.editTimer);
     clearTimeout(this.retryTimer);
+    const hasStartedOffline = !this.store.getState().isConnected;
     try {
       await this.options.runSync(this.abortController.signal);
       this.retryDelayMs = FIRST_RETRY_DELAY_MS;
-      this.store.setState({ error: undefined });
+      // iOS does not report a network that returned while the app was in the background.
+      this.store.setState({ error: undefined, ...(hasStartedOffline && { isConnected: true }) });
     } catch (error) {
       this.retryTimer = setTimeout(() => void this.syncNow(), this.retryDelayMs);
       this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
