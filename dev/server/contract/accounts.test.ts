@@ -86,7 +86,7 @@ describeEachBackend(({ server, client }) => {
         maxRecords: 1,
         maxBytes: 1000,
       });
-      expect(page.changes).toEqual([]);
+      expect(page.changesJson).toBe('[]');
     });
 
     test('deletes its files', async () => {

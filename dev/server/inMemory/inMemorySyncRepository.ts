@@ -53,7 +53,7 @@ export function createInMemorySyncRepository(database: InMemoryDatabase): SyncRe
         pageRows.push(row);
       }
       return Promise.resolve({
-        changes: pageRows.map(convertToChange),
+        changesJson: JSON.stringify(pageRows.map(convertToChange)),
         pageCursor: pageRows.at(-1)?.cursor ?? null,
         latestCursor: account?.latestCursor ?? 0,
         databaseGeneration: database.generation,

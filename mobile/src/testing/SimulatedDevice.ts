@@ -10,10 +10,6 @@ export type SyncEndpoint = Omit<SyncContext, 'database'>;
 
 const USER_ID = 'user-1';
 
-function copyAsJson<Value>(value: Value): Value {
-  return JSON.parse(JSON.stringify(value));
-}
-
 /** The server's real sync logic for one account, in memory and without HTTP. */
 export async function createSimulatedServer(pageLimits: { maxRecords?: number } = {}) {
   const database = new InMemoryDatabase();
@@ -29,8 +25,8 @@ export async function createSimulatedServer(pageLimits: { maxRecords?: number } 
     readChanges(userId, since, { ...limits, ...pageLimits });
   const service = createSyncService({ repositories, getNow: () => 1 });
   const endpoint: SyncEndpoint = {
-    pushOps: (request) => service.pushOps(USER_ID, copyAsJson(request)),
-    pullChanges: (since) => service.pullChanges(USER_ID, since).then(copyAsJson),
+    pushOps: (request) => service.pushOps(USER_ID, JSON.parse(JSON.stringify(request))),
+    pullChanges: (since) => service.pullChanges(USER_ID, since).then(JSON.parse),
   };
 
   /** Returns the function that restores the backup. */

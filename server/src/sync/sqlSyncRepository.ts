@@ -34,7 +34,7 @@ const SELECT_PAGE = `
     ORDER BY sync_cursor
     LIMIT (SELECT $3::integer)
   )
-  SELECT coalesce(json_agg(change ORDER BY sync_cursor), '[]') AS changes,
+  SELECT coalesce(json_agg(change ORDER BY sync_cursor), '[]')::text AS "changesJson",
          max(sync_cursor) AS "pageCursor",
          ${LATEST_CURSOR_SQL} AS "latestCursor",
          (SELECT generation FROM database_generation) AS "databaseGeneration"

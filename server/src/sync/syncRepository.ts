@@ -15,8 +15,8 @@ export interface PageLimits {
 }
 
 export interface ChangePage {
-  /** In cursor order. */
-  changes: RecordChange[];
+  /** A `RecordChange[]` in cursor order. The server has no need to parse the stored records. */
+  changesJson: string;
   /** The cursor of the last change; null if there is none. */
   pageCursor: number | null;
   /** The user's latest cursor; 0 before the first change. */

@@ -17,7 +17,7 @@ export function createSyncRouter(dependencies: Dependencies): Router {
 
   router.get('/pull', async (request, response) => {
     const { since } = parseRequest(pullQuerySchema, request.query);
-    response.json(await sync.pullChanges(response.locals.session.userId, since));
+    response.type('json').send(await sync.pullChanges(response.locals.session.userId, since));
   });
 
   return router;

@@ -22,7 +22,8 @@ function omitRemoteKey(change: RecordChange): RecordChange {
 
 export interface SyncService {
   pushOps(userId: string, request: { ops: unknown[]; since?: number }): Promise<PushResponse>;
-  pullChanges(userId: string, since: number): Promise<PullResponse>;
+  /** Resolves to a `PullResponse` as JSON. */
+  pullChanges(userId: string, since: number): Promise<string>;
 }
 
 export function createSyncService({
@@ -46,9 +47,14 @@ export function createSyncService({
 
     async pullChanges(userId, since) {
       const page = await sync.readChanges(userId, since, PAGE_LIMITS);
-      const { changes, latestCursor, databaseGeneration } = page;
+      const { changesJson, latestCursor, databaseGeneration } = page;
       const cursor = page.pageCursor ?? latestCursor;
-      return { changes, cursor, hasMore: cursor < latestCursor, databaseGeneration };
+      const otherFields: Omit<PullResponse, 'changes'> = {
+        cursor,
+        hasMore: cursor < latestCursor,
+        databaseGeneration,
+      };
+      return `{"changes":${changesJson},${JSON.stringify(otherFields).slice(1, -1)}}`;
     },
   };
 }
