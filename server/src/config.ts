@@ -18,14 +18,14 @@ const proxySchema = z.union(
   ),
 );
 
-export const databaseConfigSchema = z.object({
+export const storageConfigSchema = z.object({
   DATABASE_URL: z
     .string(createErrorOption('a URL such as postgres://user:password@host:5432/database'))
     .regex(/^postgres(ql)?:\/\//),
+  MEDIA_DIRECTORY: z.string(createErrorOption('the directory that stores uploaded files')),
 });
 
-export const serverConfigSchema = databaseConfigSchema.extend({
-  MEDIA_DIRECTORY: z.string(createErrorOption('the directory that stores uploaded files')),
+export const serverConfigSchema = storageConfigSchema.extend({
   PORT: z.coerce.number(PORT_ERROR).int().min(0).max(65535).default(3000),
   HOST: z.string().optional(),
   SMTP_URL: z

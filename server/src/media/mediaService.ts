@@ -14,7 +14,7 @@ interface Upload {
 }
 
 /** Not random, so that repeated and concurrent uploads write the same file. */
-function deriveFileKey(userId: string, attachmentId: string): FileKey {
+export function deriveFileKey(userId: string, attachmentId: string): FileKey {
   const hash = computeSha256(`${userId}/${attachmentId}`);
   return { userId, remoteKey: hash.slice(0, REMOTE_KEY_LENGTH) };
 }

@@ -36,7 +36,7 @@ export async function restoreBackup(backupDirectory: string): Promise<ServerData
   await cp(join(backupDirectory, 'media'), mediaDirectory, { recursive: true });
   await runProgram('npm', ['run', 'renew-generation'], {
     cwd: SERVER_DIRECTORY,
-    env: { ...process.env, DATABASE_URL: database.url },
+    env: { ...process.env, DATABASE_URL: database.url, MEDIA_DIRECTORY: mediaDirectory },
   });
   return { database, mediaDirectory };
 }

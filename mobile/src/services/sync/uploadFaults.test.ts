@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { basename } from 'node:path';
+import { rm } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { createFakeAdapters } from '@mastrino/dev/adapters/fakeAdapters';
 import {
@@ -106,6 +107,20 @@ it('uploads again a file that the restored backup lacks', async () => {
   const phone = await openPhone();
   const attachmentId = await phone.attachPdf();
   await phone.waitUntilSynced();
+
+  await server.restoreBackup(backupDirectory);
+
+  await phone.syncRecords();
+  await phone.waitUntilSynced();
+  await expectPdfOnNewPhone(attachmentId);
+});
+
+it('uploads again a file that is in the restored database but not among the restored files', async () => {
+  const phone = await openPhone();
+  const attachmentId = await phone.attachPdf();
+  await phone.waitUntilSynced();
+  const backupDirectory = await createBackup(server.data);
+  await rm(join(backupDirectory, 'media', client.session.userId), { recursive: true });
 
   await server.restoreBackup(backupDirectory);
 
