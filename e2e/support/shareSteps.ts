@@ -1,6 +1,5 @@
 // Steps on the preview's stand-in for the system's share sheet.
 import { readFile } from 'node:fs/promises';
-import type { SHARE_PLATFORMS } from '@mastrino/dev/adapters/exports/shareSheetStore';
 import type { Phone } from './Phone';
 
 const COMPLETE_LABEL = 'Complete the share (download)';
@@ -24,11 +23,4 @@ export async function completeShare(phone: Phone): Promise<{ fileName: string; b
 export async function cancelShare(phone: Phone): Promise<void> {
   await waitForShareSheet(phone);
   await phone.tapElements('Cancel the share');
-}
-
-export function selectSharePlatform(
-  phone: Phone,
-  platform: (typeof SHARE_PLATFORMS)[number],
-): Promise<void> {
-  return phone.tapElements('Preview panel', platform, 'Preview panel');
 }

@@ -17,6 +17,7 @@ import { listChanges, type RecordsByEntity } from '@mastrino/mobile/src/testing/
 import { OUTPUT_DIRECTORY } from '../support/environment';
 import { readPdf, readPdfPages, readWorkbook, readZip } from '../support/fileReaders';
 import type { PhoneOptions } from '../support/Phone';
+import { tapPanelControls } from '../support/proSteps';
 import { setUpEnvironment } from '../support/setUpEnvironment';
 import { completeShare } from '../support/shareSteps';
 
@@ -132,7 +133,7 @@ it('gives clients with awkward or equal names a directory each', async () => {
 
 it('with no network, names the attachment it cannot download and marks the package', async () => {
   const phone = await openPhoneWith(RECORDS, [await renderPhoto(drawSockets())]);
-  await phone.tapElements('Preview panel', 'No network', 'Preview panel');
+  await tapPanelControls(phone, 'No network');
 
   await phone.tapElements('Clients', 'Bar Centrale', 'Export client');
   await phone.expectVisible(/^Connect to the internet to download:\s+• image\.jpg/);

@@ -2,7 +2,8 @@ import { buildSummary } from '@mastrino/core/testing';
 import { pushRecords } from '@mastrino/dev/demo/seedAccounts';
 import { getCurrentMonth } from '@mastrino/mobile/src/utils/calendar';
 import type { Summary } from '@mastrino/core';
-import { completeShare, selectSharePlatform } from '../../support/shareSteps';
+import { tapPanelControls } from '../../support/proSteps';
+import { completeShare } from '../../support/shareSteps';
 import type { TourContext } from '../tour';
 
 async function captureFirstShare({ phone, t, captureScreen }: TourContext): Promise<void> {
@@ -50,7 +51,7 @@ async function captureSecondShare({ phone, t, captureScreen }: TourContext): Pro
 export async function runTour(context: TourContext): Promise<void> {
   const { phone, t, server, signIn, captureScreen } = context;
   const { token } = await signIn();
-  await selectSharePlatform(phone, 'Android');
+  await tapPanelControls(phone, 'Android');
   await captureFirstShare(context);
   await captureSecondShare(context);
 

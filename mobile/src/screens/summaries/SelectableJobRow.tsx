@@ -7,6 +7,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { BillingConflict } from '../../services/summaries/billingConflicts';
 import type { LocalJob } from '../../stores/recordStore';
 import { useColors } from '../../theme';
+import { BillingConflictLabel } from './BillingConflictLabel';
 
 interface SelectableJobRowProps {
   job: LocalJob;
@@ -21,13 +22,6 @@ export function SelectableJobRow({ job, conflict, isSelected, onChange }: Select
   const { formatMoney, formatShortDate } = useFormatters();
   const Icon = isSelected ? SquareCheckBig : Square;
 
-  function describeConflict({ kind, sentAt }: BillingConflict): string {
-    if (kind === 'inOpenSummary') return t('summaries.form.inOtherSummary');
-    return sentAt === undefined
-      ? t('summaries.form.sentInOtherSummary')
-      : t('summaries.form.sentInOtherSummaryOn', { date: formatShortDate(sentAt) });
-  }
-
   return (
     <ListRow
       leading={<Icon size={24} color={isSelected ? colors.primary : colors.outline} />}
@@ -38,11 +32,7 @@ export function SelectableJobRow({ job, conflict, isSelected, onChange }: Select
       subtitle={
         <>
           <Typography color="onSurfaceVariant">{formatShortDate(job.date)}</Typography>
-          {conflict && (
-            <Typography color="tertiary" weight="medium">
-              {describeConflict(conflict)}
-            </Typography>
-          )}
+          {conflict && <BillingConflictLabel {...conflict} />}
         </>
       }
     />

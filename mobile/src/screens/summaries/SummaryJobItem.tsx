@@ -8,12 +8,20 @@ import { describeQuantity } from '../../i18n/describeLines';
 import { buildDocumentJob } from '../../services/documents/documentContent';
 import { describeDiscount } from '../../services/documents/documentLocale';
 import type { JobDetails } from '../../services/jobs/jobDetails';
+import type { BillingConflict } from '../../services/summaries/billingConflicts';
 import { SPACING } from '../../theme';
+import { BillingConflictLabel } from './BillingConflictLabel';
 
 /** The width of the day avatar and its gap, which aligns the lines with the job's title. */
 const LINE_INDENT = 52;
 
-export function SummaryJobItem({ job, hasDivider }: { job: JobDetails; hasDivider: boolean }) {
+interface SummaryJobItemProps {
+  job: JobDetails;
+  conflict: BillingConflict | undefined;
+  hasDivider: boolean;
+}
+
+export function SummaryJobItem({ job, conflict, hasDivider }: SummaryJobItemProps) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { formatMoney, formatDeduction, formatDuration } = formatters;
@@ -22,7 +30,7 @@ export function SummaryJobItem({ job, hasDivider }: { job: JobDetails; hasDivide
     <>
       <JobRow job={job} />
       <View style={styles.lines}>
-        {/* Index keys let the list recycle these rows for another job. */}
+        {conflict && <BillingConflictLabel {...conflict} />}
         {content.labourLines.map((line, index) => (
           <AmountRow
             key={index}

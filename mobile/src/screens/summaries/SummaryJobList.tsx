@@ -11,6 +11,7 @@ import { ExportNotices } from '../exports/ExportNotices';
 import { SummaryCard } from './SummaryCard';
 import { SummaryJobItem } from './SummaryJobItem';
 import { SummaryNotice } from './SummaryNotice';
+import { useBillingConflicts } from './useBillingConflicts';
 import { useSummaryActions } from './useSummaryActions';
 
 export function SummaryJobList({ details }: { details: SummaryDetails }) {
@@ -19,6 +20,7 @@ export function SummaryJobList({ details }: { details: SummaryDetails }) {
   const { changeJobs } = useSummaryActions();
   const { summary } = details;
   const { jobs, period } = details.snapshot;
+  const conflicts = useBillingConflicts(summary.clientId, summary.id);
   const isSingleMonth = period.fromMonth === period.toMonth;
   const sections = useMemo(() => {
     const months = groupByMonth(jobs, formatters);
@@ -28,7 +30,13 @@ export function SummaryJobList({ details }: { details: SummaryDetails }) {
   return (
     <SectionedList
       sections={sections}
-      renderItem={(job) => <SummaryJobItem job={job} hasDivider={job !== jobs.at(-1)} />}
+      renderItem={(job) => (
+        <SummaryJobItem
+          job={job}
+          conflict={conflicts.get(job.id)}
+          hasDivider={job !== jobs.at(-1)}
+        />
+      )}
       anchorsVisibleRows
       syncsOnPull
       header={

@@ -100,6 +100,11 @@ describe('sharing a job that another summary sent', () => {
   const records = buildArchivedRecords();
   records.summary.push(buildSummary({ id: 'summary-2' }));
 
+  it('labels the job in the summary', async () => {
+    await openSummary(records);
+    expect(screen.getByText('Sent in another summary on 8 Jan 2027')).toBeOnTheScreen();
+  });
+
   it('names the job before anything is shared', async () => {
     const { shareSheet } = await openSummary(records);
     await sharePdf();

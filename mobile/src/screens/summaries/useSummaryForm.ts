@@ -16,7 +16,6 @@ import { useTable } from '../../hooks/useTables';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useValidationMessage } from '../../hooks/useValidationMessage';
 import type { MonthRange } from '../../services/documents/documentSnapshot';
-import { findBillingConflicts } from '../../services/summaries/billingConflicts';
 import {
   addJobs,
   changeClient,
@@ -26,6 +25,7 @@ import {
 } from '../../services/summaries/jobSelection';
 import { saveSummary } from '../../services/summaries/summaryLifecycle';
 import type { LocalJob } from '../../stores/recordStore';
+import { useBillingConflicts } from './useBillingConflicts';
 
 export type SummaryFormController = ReturnType<typeof useSummaryForm>;
 
@@ -35,7 +35,6 @@ export function useSummaryForm(summary: Summary | undefined, initialClientId?: s
   const { createId } = useAdapters();
   const getValidationMessage = useValidationMessage();
   const jobTable = useTable('job');
-  const summaryTable = useTable('summary');
   const [summaryId] = useState(() => summary?.id ?? createId());
   const [baseline] = useState(
     () => summary && createSummaryFormValues(database.getTables(), summary),
@@ -46,11 +45,7 @@ export function useSummaryForm(summary: Summary | undefined, initialClientId?: s
   const [isSubmitted, setIsSubmitted] = useState(false);
   const allowLeaving = useUnsavedChangesGuard(baseline !== undefined && !isEqual(baseline, fields));
 
-  const conflicts = useMemo(
-    () =>
-      findBillingConflicts({ job: jobTable, summary: summaryTable }, fields.clientId, summaryId),
-    [jobTable, summaryTable, fields.clientId, summaryId],
-  );
+  const conflicts = useBillingConflicts(fields.clientId, summaryId);
   const selection = useMemo(
     () => groupSelectableJobs(fields, jobTable, conflicts),
     [fields, jobTable, conflicts],

@@ -1,15 +1,12 @@
-import type { Summary } from '@mastrino/core';
 import type { Tables } from '../../stores/recordStore';
 import { groupJobsByClient } from '../../stores/selectors';
+import { listSentJobIds } from './sentContent';
 
 /** Why sending a job could bill it twice. */
 export interface BillingConflict {
   kind: 'inOpenSummary' | 'sent';
+  /** When the other summary was last sent. Unset if it no longer holds the job. */
   sentAt?: number;
-}
-
-function listSentJobIds(summary: Summary): string[] {
-  return summary.sentJobIds ?? (summary.status === 'archived' ? summary.jobIds : []);
 }
 
 /** The conflicts of a client's jobs with every summary but `summaryId`, by job id. */
@@ -19,11 +16,9 @@ export function findBillingConflicts(
   summaryId: string,
 ): Map<string, BillingConflict> {
   const conflicts = new Map<string, BillingConflict>();
-  const otherSummaries = [...tables.summary.values()].filter(
-    (summary) => summary.clientId === clientId && summary.id !== summaryId,
-  );
+  const otherSummaries = [...tables.summary.values()].filter((summary) => summary.id !== summaryId);
   for (const summary of otherSummaries) {
-    if (summary.deleted || summary.status !== 'open') continue;
+    if (summary.deleted || summary.status !== 'open' || summary.clientId !== clientId) continue;
     for (const jobId of summary.jobIds) conflicts.set(jobId, { kind: 'inOpenSummary' });
   }
 
@@ -35,10 +30,13 @@ export function findBillingConflicts(
       conflicts.set(job.id, { kind: 'sent' });
   }
 
-  // Reopening or deleting a summary does not take it back from the client.
+  // A job stays sent when its summary is reopened or deleted, or it moves to another client.
   for (const summary of otherSummaries) {
-    for (const jobId of listSentJobIds(summary))
-      conflicts.set(jobId, { kind: 'sent', sentAt: summary.lastSharedAt });
+    for (const jobId of listSentJobIds(summary)) {
+      if (tables.job.get(jobId)?.clientId !== clientId) continue;
+      const sentAt = summary.jobIds.includes(jobId) ? summary.lastSharedAt : undefined;
+      conflicts.set(jobId, { kind: 'sent', sentAt });
+    }
   }
   return conflicts;
 }

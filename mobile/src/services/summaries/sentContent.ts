@@ -1,5 +1,5 @@
 import { sumJobTotals, type Job, type Summary } from '@mastrino/core';
-import { xor } from 'es-toolkit/array';
+import { isSubset } from 'es-toolkit/array';
 import { sha256 } from 'js-sha256';
 import { buildDocumentContent } from '../documents/documentContent';
 import type { DocumentSnapshot } from '../documents/documentSnapshot';
@@ -10,13 +10,19 @@ export function hashSentContent(snapshot: DocumentSnapshot): string {
   return sha256(JSON.stringify({ currency, jobs }));
 }
 
+/** The jobs of every completed share of the summary, not only of the last. */
+export function listSentJobIds(summary: Summary): string[] {
+  return summary.sentJobIds ?? (summary.status === 'archived' ? summary.jobIds : []);
+}
+
 /** Compares the job ids and the total with the last share. Needs no lines, so lists can afford it. */
 export function matchesSentTotal(summary: Summary, jobs: readonly Job[]): boolean {
-  const wasSent = summary.status === 'archived' || summary.lastSharedAt !== undefined;
   const jobIds = jobs.map((job) => job.id);
+  const hasLostJob = summary.status === 'archived' && jobIds.length < summary.jobIds.length;
   return (
-    wasSent &&
-    xor(jobIds, summary.sentJobIds ?? summary.jobIds).length === 0 &&
+    jobIds.length > 0 &&
+    !hasLostJob &&
+    isSubset(listSentJobIds(summary), jobIds) &&
     sumJobTotals(jobs).total === summary.grandTotalCents
   );
 }

@@ -7,7 +7,7 @@ import {
   receiveRecords,
   type RecordsByEntity,
 } from '../../testing/testDatabase';
-import { archiveSentSummary, deleteSummary, reopenSummary } from './summaryLifecycle';
+import { archiveSentSummary, deleteSummary, reopenSummary, saveSummary } from './summaryLifecycle';
 import { completeSummaryShare, prepareSummaryShare } from './summaryShare';
 import {
   buildSummaryRecords,
@@ -20,6 +20,17 @@ import {
   sendSummary,
   SHORTER_HOURS,
 } from './testing/summaryFixtures';
+
+async function resendWithoutFirstJob(database: LocalDatabase): Promise<boolean> {
+  const { clientId, fromMonth, toMonth } = buildSummary();
+  const baseline = { clientId, fromMonth, toMonth, jobIds: ['job-1', 'job-2'] };
+  await reopenSummary(database, 'summary-1');
+  await saveSummary(database, 'summary-1', {
+    baseline,
+    edited: { ...baseline, jobIds: ['job-2'] },
+  });
+  return sendSummary(database);
+}
 
 describe('preparing a share', () => {
   it('writes nothing', async () => {
@@ -83,11 +94,17 @@ describe('the jobs reported as already sent', () => {
     expect((await prepareSummaryShare(database, 'summary-1')).alreadySentJobs).toEqual([]);
   });
 
-  it('exclude a job that was sent to another client before it was moved', async () => {
+  it('include a job that was sent to another client before it was moved', async () => {
     const { database } = await openSentSummaryDatabase();
     await receiveRecords(database, { job: [buildJob({ ...REMOTE_EDIT, clientId: 'client-2' })] });
     const summary = buildSummary({ id: 'summary-2', clientId: 'client-2' });
-    expect(await listAlreadySentIds(database, summary)).toEqual([]);
+    expect(await listAlreadySentIds(database, summary)).toEqual(['job-1']);
+  });
+
+  it('include a job whose summary was sent again without it', async () => {
+    const { database } = await openSentSummaryDatabase();
+    await resendWithoutFirstJob(database);
+    expect(await listAlreadySentIds(database)).toEqual(['job-1']);
   });
 });
 
@@ -109,6 +126,12 @@ describe('a completed share', () => {
   it('queues the summary and its jobs', async () => {
     const { database } = await openSentSummaryDatabase();
     expect(listQueuedIds(database)).toEqual(['job-1', 'job-2', 'summary-1']);
+  });
+
+  it('archives a summary that is sent again with fewer jobs', async () => {
+    const { database } = await openSentSummaryDatabase();
+    expect(await resendWithoutFirstJob(database)).toBe(true);
+    expect(listJobStatuses(database)).toEqual(['open', 'archived']);
   });
 
   it('leaves out a job that had moved to another client', async () => {

@@ -1,10 +1,11 @@
-import { sumJobTotals, type Job } from '@mastrino/core';
+import { LIMITS, sumJobTotals, type Job } from '@mastrino/core';
+import { union } from 'es-toolkit/array';
 import type { LocalDatabase } from '../../repositories/LocalDatabase';
 import { editRecord } from '../../repositories/recordRepository';
 import { UserError } from '../../utils/UserError';
 import type { DocumentSnapshot } from '../documents/documentSnapshot';
 import { findBillingConflicts } from './billingConflicts';
-import { hashSentContent } from './sentContent';
+import { hashSentContent, listSentJobIds } from './sentContent';
 import { getSummary, readSummaryDetails } from './summaryDetails';
 import { archiveSentSummary } from './summaryLifecycle';
 
@@ -13,7 +14,7 @@ export interface PreparedShare {
   snapshot: DocumentSnapshot;
   /** Sharing an archived summary again sends a copy, and changes no record. */
   isArchived: boolean;
-  /** The jobs of `snapshot` that the client has received in another summary. */
+  /** The jobs of `snapshot` that another summary has sent. */
   alreadySentJobs: Job[];
 }
 
@@ -45,17 +46,19 @@ export async function completeSummaryShare(
   database: LocalDatabase,
   { summaryId, snapshot }: PreparedShare,
 ): Promise<boolean> {
-  await database.runTransaction((transaction) =>
+  await database.runTransaction((transaction) => {
+    const summary = getSummary(transaction, summaryId);
+    const jobIds = snapshot.jobs.map((job) => job.id);
     editRecord(transaction, 'summary', {
-      ...getSummary(transaction, summaryId),
+      ...summary,
       // The share is newer than any deletion or archiving that a sync delivered meanwhile.
       deleted: false,
       status: 'open',
       lastSharedAt: transaction.now,
       grandTotalCents: sumJobTotals(snapshot.jobs).total,
-      sentJobIds: snapshot.jobs.map((job) => job.id),
+      sentJobIds: union(jobIds, listSentJobIds(summary)).slice(0, LIMITS.jobsPerSummary),
       sentContentHash: hashSentContent(snapshot),
-    }),
-  );
+    });
+  });
   return archiveSentSummary(database, summaryId);
 }
