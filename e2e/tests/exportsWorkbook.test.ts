@@ -80,6 +80,12 @@ it('makes a row tall enough for its wrapped text', async () => {
   expect(heights).toEqual(['20', '50']);
 });
 
+it('shows the beginning of a text that is taller than a row can be', async () => {
+  const entries = await readZip(Buffer.from(await buildFile([{ description: 'word '.repeat(600) }])));
+
+  expect(entries['xl/styles.xml'].toString()).toContain('vertical="top"');
+});
+
 it('keeps text that looks like a number, a formula or markup unchanged', async () => {
   const names = ['00743110157', '=1+1', '==> rifare', '+39 333', '王伟', '<b>R&D</b>'];
 

@@ -54,7 +54,7 @@ export const summariesMessages = defineMessages({
     changedDuringShare: 'The summary changed while you were sharing it, so it stays open',
     changedSinceSent: 'Changed since it was sent',
     changedTotal: 'Its jobs now come to {{total}}. Reopen it to check them and send it again.',
-    changedContent: 'A job was edited or reopened. Reopen the summary to check and send it again.',
+    changedContent: 'A job or the currency has changed. Reopen the summary to check and send it again.',
     reopenToShare: 'Changed since it was sent. Reopen the summary to send it again.',
     shareToArchive: 'Changed since it was sent. Share it again to archive it.',
     reopenToEdit: 'This summary is archived. Reopen it to make changes.',
@@ -133,7 +133,7 @@ export const summariesMessages = defineMessages({
     changedTotal:
       'Ora i suoi lavori valgono {{total}}. Riaprilo per controllarli e inviarlo di nuovo.',
     changedContent:
-      'Un lavoro è stato modificato o riaperto. Riapri il riepilogo per controllarlo e inviarlo di nuovo.',
+      'È cambiato un lavoro o la valuta. Riapri il riepilogo per controllarlo e inviarlo di nuovo.',
     reopenToShare: 'Modificato dopo l’invio. Riapri il riepilogo per inviarlo di nuovo.',
     shareToArchive: 'Modificato dopo l’invio. Invialo di nuovo per archiviarlo.',
     reopenToEdit: 'Questo riepilogo è archiviato. Riaprilo per modificarlo.',

@@ -41,7 +41,7 @@ export interface DocumentJob {
   totals: Omit<JobTotals, 'isDiscountCapped'>;
 }
 
-export interface DocumentContent extends Omit<DocumentSnapshot, 'jobs'> {
+export interface DocumentContent extends Omit<DocumentSnapshot, 'jobs' | 'issuedAt'> {
   jobs: DocumentJob[];
   labourMinutes: number;
   totals: Job['totals'];

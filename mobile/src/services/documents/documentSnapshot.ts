@@ -20,6 +20,8 @@ export interface DocumentSnapshot {
   client: BillingDetails;
   currency: Currency;
   period: MonthRange;
+  /** Set for a copy of a sent document. Any other is issued when it is written. */
+  issuedAt?: number;
   /** Oldest first. */
   jobs: JobDetails[];
 }

@@ -43,8 +43,10 @@ function escapeCellText(text: string): string {
 }
 
 /** Assumes that wrapping at words leaves a tenth of each line empty. */
-function estimateLineCount(text: string, columnWidth: number): number {
-  return sumBy(text.split('\n'), (line) => Math.ceil(line.length / (columnWidth * 0.9)) || 1);
+function estimateHeight(text: string, columnWidth: number): number {
+  const charactersPerLine = columnWidth * 0.9;
+  const lineCount = sumBy(text.split('\n'), (line) => Math.ceil(line.length / charactersPerLine) || 1);
+  return lineCount * ROW_HEIGHT.perLine + ROW_HEIGHT.padding;
 }
 
 function createCellStyle({ numberFormat, isCentered }: TableColumn<string>): Partial<Style> {
@@ -78,17 +80,20 @@ export function addTableSheet<Key extends string>(
 
   function addRow(getValue: (column: TableColumn<Key>) => CellValue) {
     const row = sheet.addRow([]);
-    let lineCount = 1;
+    let rowHeight = 0;
     for (const column of styledColumns) {
       const cell = row.getCell(column.key);
       const value = getValue(column);
       cell.value = typeof value === 'string' ? escapeCellText(value) : value;
       cell.style = column.style;
-      if (typeof value === 'string')
-        lineCount = Math.max(lineCount, estimateLineCount(value, column.width));
+      const cellHeight = estimateHeight(typeof value === 'string' ? value : '', column.width);
+      // Centered text that overflows its row would hide its beginning.
+      if (cellHeight > ROW_HEIGHT.max)
+        cell.style = { ...cell.style, alignment: { ...cell.alignment, vertical: 'top' } };
+      rowHeight = Math.max(rowHeight, cellHeight);
     }
     // Not every viewer fits a row to its wrapped text.
-    row.height = Math.min(lineCount * ROW_HEIGHT.perLine + ROW_HEIGHT.padding, ROW_HEIGHT.max);
+    row.height = Math.min(rowHeight, ROW_HEIGHT.max);
     return row;
   }
 

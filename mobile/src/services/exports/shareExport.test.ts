@@ -74,6 +74,15 @@ describe('sharing', () => {
     },
   );
 
+  it("prints the snapshot's issue date", async () => {
+    const { task } = setUpTask();
+    const issuedAt = new Date(2026, 9, 1).getTime();
+
+    await shareClientExport(task, { ...SNAPSHOT, issuedAt }, 'pdf');
+
+    expect(task.adapters.pdfPrinter.printedMarkup[0]).toContain('Issued 1 October 2026');
+  });
+
   it.each([
     ['completed', 1],
     ['unknown', 1],

@@ -31,7 +31,8 @@ export async function writeDocument(
   const content = buildDocumentContent(snapshot);
   if (format === 'pdf') {
     const printerStyles = await pdfPrinter.loadStyles();
-    const markup = buildPdfMarkup(content, locale, { issueDate: getLocalDate(), printerStyles });
+    const issueDate = getLocalDate(snapshot.issuedAt);
+    const markup = buildPdfMarkup(content, locale, { issueDate, printerStyles });
     await pdfPrinter.printToFile(markup, cacheFiles, path);
   } else {
     const bytes = await buildWorkbook(content, locale);

@@ -39,6 +39,17 @@ describe('preparing a share', () => {
     expect(listQueuedIds(database)).toEqual([]);
   });
 
+  it('dates the copy of an archived summary like the original', async () => {
+    const { database } = await openSentSummaryDatabase();
+    expect((await prepareSummaryShare(database, 'summary-1')).snapshot.issuedAt).toBe(NOW);
+  });
+
+  it('does not give a reopened summary the date of its last share', async () => {
+    const { database } = await openSentSummaryDatabase();
+    await reopenSummary(database, 'summary-1');
+    expect((await prepareSummaryShare(database, 'summary-1')).snapshot.issuedAt).toBeUndefined();
+  });
+
   it('refuses a summary with a job that has not been pulled yet', async () => {
     const summary = [buildSummary({ jobIds: ['job-1', 'job-9'] })];
     const { database } = await openTestDatabase({ ...buildSummaryRecords(), summary });

@@ -30,10 +30,12 @@ export async function prepareSummaryShare(
   if (snapshot.jobs.length === 0) throw new UserError('summaries.noJobsTitle');
 
   const conflicts = findBillingConflicts(database.getTables(), summary.clientId, summaryId);
+  const isArchived = summary.status === 'archived';
   return {
     summaryId,
-    snapshot,
-    isArchived: summary.status === 'archived',
+    // With a new date, a copy would read as a second request for payment.
+    snapshot: isArchived ? { ...snapshot, issuedAt: summary.lastSharedAt } : snapshot,
+    isArchived,
     alreadySentJobs: snapshot.jobs.filter((job) => conflicts.get(job.id)?.kind === 'sent'),
   };
 }
