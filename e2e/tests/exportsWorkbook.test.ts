@@ -81,7 +81,9 @@ it('makes a row tall enough for its wrapped text', async () => {
 });
 
 it('shows the beginning of a text that is taller than a row can be', async () => {
-  const entries = await readZip(Buffer.from(await buildFile([{ description: 'word '.repeat(600) }])));
+  const entries = await readZip(
+    Buffer.from(await buildFile([{ description: 'word '.repeat(600) }])),
+  );
 
   expect(entries['xl/styles.xml'].toString()).toContain('vertical="top"');
 });

@@ -54,7 +54,8 @@ export const summariesMessages = defineMessages({
     changedDuringShare: 'The summary changed while you were sharing it, so it stays open',
     changedSinceSent: 'Changed since it was sent',
     changedTotal: 'Its jobs now come to {{total}}. Reopen it to check them and send it again.',
-    changedContent: 'A job or the currency has changed. Reopen the summary to check and send it again.',
+    changedContent:
+      'A job or the currency has changed. Reopen the summary to check and send it again.',
     reopenToShare: 'Changed since it was sent. Reopen the summary to send it again.',
     shareToArchive: 'Changed since it was sent. Share it again to archive it.',
     reopenToEdit: 'This summary is archived. Reopen it to make changes.',

@@ -45,7 +45,10 @@ function escapeCellText(text: string): string {
 /** Assumes that wrapping at words leaves a tenth of each line empty. */
 function estimateHeight(text: string, columnWidth: number): number {
   const charactersPerLine = columnWidth * 0.9;
-  const lineCount = sumBy(text.split('\n'), (line) => Math.ceil(line.length / charactersPerLine) || 1);
+  const lineCount = sumBy(
+    text.split('\n'),
+    (line) => Math.ceil(line.length / charactersPerLine) || 1,
+  );
   return lineCount * ROW_HEIGHT.perLine + ROW_HEIGHT.padding;
 }
 
