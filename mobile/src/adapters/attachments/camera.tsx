@@ -2,6 +2,9 @@ import { Camera as ExpoCamera, CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef, type ComponentType, type Ref } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 
+/** At the default of 1, the picture of a 50-megapixel sensor can exceed the attachment size limit. */
+const CAPTURE_QUALITY = 0.9;
+
 export interface ViewfinderHandle {
   /** Resolves with the URI of a temporary file, in landscape if the phone was held sideways. */
   takePicture(): Promise<string>;
@@ -29,8 +32,9 @@ function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps) {
   const cameraRef = useRef<CameraView>(null);
   useImperativeHandle(ref, () => ({
     async takePicture() {
-      const picture = await cameraRef.current?.takePictureAsync();
-      if (!picture) throw new Error('takePictureAsync returned no picture');
+      const picture = await cameraRef.current?.takePictureAsync({ quality: CAPTURE_QUALITY });
+      // On a full disk, iOS resolves without a uri.
+      if (!picture?.uri) throw new Error('takePictureAsync returned no uri');
       return picture.uri;
     },
   }));

@@ -1,6 +1,6 @@
 import { viewDocument } from '@react-native-documents/viewer';
 import { render, screen } from '@testing-library/react-native';
-import { CameraView } from 'expo-camera';
+import { CameraView, type CameraCapturedPicture } from 'expo-camera';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
@@ -66,6 +66,12 @@ it('gives the document viewer the media type, by which Android chooses an app', 
 
 describe('the viewfinder', () => {
   const ref = createRef<ViewfinderHandle>();
+  const picture = { uri: 'file:///1.jpg', width: 3, height: 4, format: 'jpg' } as const;
+  const mockCapture = (result: Partial<CameraCapturedPicture>) =>
+    jest
+      .spyOn(CameraView.prototype, 'takePictureAsync')
+      .mockResolvedValue(result as CameraCapturedPicture);
+
   beforeEach(() => {
     const { Viewfinder } = adapters.camera;
     render(<Viewfinder ref={ref} kind="scan" isTorchOn onReady={jest.fn()} onError={jest.fn()} />);
@@ -76,8 +82,18 @@ describe('the viewfinder', () => {
   });
 
   it("resolves with the picture's URI", async () => {
-    const picture = { uri: 'file:///1.jpg', width: 3, height: 4, format: 'jpg' } as const;
-    jest.spyOn(CameraView.prototype, 'takePictureAsync').mockResolvedValue(picture);
+    mockCapture(picture);
     expect(await ref.current?.takePicture()).toBe(picture.uri);
+  });
+
+  it('rejects when the camera could not write the file', async () => {
+    mockCapture({ ...picture, uri: undefined });
+    await expect(ref.current?.takePicture()).rejects.toThrow('no uri');
+  });
+
+  it('compresses the picture, so that a large sensor stays below the size limit', async () => {
+    const takePictureAsync = mockCapture(picture);
+    await ref.current?.takePicture();
+    expect(takePictureAsync).toHaveBeenCalledWith({ quality: 0.9 });
   });
 });

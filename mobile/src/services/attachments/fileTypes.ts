@@ -11,6 +11,10 @@ export type FileFormat = keyof typeof FILE_TYPES;
 /** PDF readers accept the signature anywhere in this many leading bytes. */
 export const HEADER_BYTE_COUNT = 1024;
 
+export const END_MARKERS = { jpeg: '\xff\xd9', png: 'IEND' };
+/** A checksum or an encoder's padding may follow the end marker, within this many bytes. */
+const TRAILER_BYTE_COUNT = 1024;
+
 const KNOWN_EXTENSION = /\.(pdf|png|jpe?g|jfif|hei[cf]|avif|webp|gif|bmp|tiff?|dng)$/i;
 
 export function isPdf({ mime }: { mime: string }): boolean {
@@ -27,6 +31,11 @@ export function selectStoredFormat(header: Uint8Array): FileFormat {
   const text = String.fromCharCode(...header);
   if (text.startsWith('\x89PNG')) return 'png';
   return text.includes('%PDF-') ? 'pdf' : 'jpeg';
+}
+
+export function isCompleteImage(content: Uint8Array, format: keyof typeof END_MARKERS): boolean {
+  const trailer = String.fromCharCode(...content.subarray(-TRAILER_BYTE_COUNT));
+  return trailer.includes(END_MARKERS[format]);
 }
 
 /** `sourceName` with the extension of `format`, within the rules of an attachment's `fileName`. */

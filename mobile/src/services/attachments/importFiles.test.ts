@@ -87,3 +87,17 @@ it('keeps the earlier files when the disk fills up', async () => {
   expect(result.rejections).toMatchObject([{ fileName: 'b.jpg', reason: 'storageFull' }]);
   expect(await readFile(result.imported[0])).toEqual(createPdf());
 });
+
+describe('when a full disk truncates the encoded image', () => {
+  it.each([0, 10])('rejects an image of which %i bytes were written', async (byteCount) => {
+    account.adapters.imageCodec.maxWrittenByteCount = byteCount;
+    const { rejections } = await account.importFiles({ 'a.jpg': PICTURE });
+    expect(rejections).toMatchObject([{ reason: 'storageFull' }]);
+  });
+
+  it('rejects a rotation', async () => {
+    const { imported } = await account.importFiles({ 'a.jpg': PICTURE });
+    account.adapters.imageCodec.maxWrittenByteCount = 10;
+    await expect(account.attachments.rotatePicture(imported[0])).rejects.toThrow('truncated');
+  });
+});

@@ -4,7 +4,13 @@ import type { FileStore } from '../../adapters/attachments/fileStore';
 import type { EncodeOptions, ImageCodec } from '../../adapters/attachments/imageCodec';
 import type { AttachmentContent } from '../jobs/jobContent';
 import type { AttachmentContext } from './attachmentContext';
-import { createFileName, FILE_TYPES, HEADER_BYTE_COUNT, selectStoredFormat } from './fileTypes';
+import {
+  createFileName,
+  FILE_TYPES,
+  HEADER_BYTE_COUNT,
+  isCompleteImage,
+  selectStoredFormat,
+} from './fileTypes';
 import { calculateScanCrop, limitImageSize } from './imageGeometry';
 
 export type RejectionReason = 'tooMany' | 'tooLarge' | 'empty' | 'unsupported' | 'storageFull';
@@ -34,17 +40,18 @@ export interface ImportOptions {
   onProgress?: (index: number) => void;
 }
 
-async function readValidSize(cacheFiles: FileStore, path: string, name: string): Promise<number> {
-  const sizeBytes = await cacheFiles.getSize(path);
-  if (!sizeBytes) throw new FileRejectedError(name, 'empty');
+type ReencodeOptions = Pick<EncodeOptions, 'format' | 'clockwiseDegrees'>;
+
+async function readSizeWithinLimit(cacheFiles: FileStore, path: string, name: string) {
+  const sizeBytes = (await cacheFiles.getSize(path)) ?? 0;
   if (sizeBytes > LIMITS.attachmentBytes) throw new FileRejectedError(name, 'tooLarge');
   return sizeBytes;
 }
 
-async function readHeader(cacheFiles: FileStore, path: string): Promise<Uint8Array> {
+async function readLeadingBytes(cacheFiles: FileStore, path: string, byteCount: number) {
   const reader = await cacheFiles.openReader(path);
   try {
-    return await reader.readChunk(HEADER_BYTE_COUNT);
+    return await reader.readChunk(byteCount);
   } finally {
     await reader.close();
   }
@@ -54,7 +61,7 @@ async function readHeader(cacheFiles: FileStore, path: string): Promise<Uint8Arr
 async function reencodeImage(
   imageCodec: ImageCodec,
   { uri, name, kind }: SourceFile,
-  options: Pick<EncodeOptions, 'format' | 'clockwiseDegrees'>,
+  options: ReencodeOptions,
 ): Promise<string> {
   const image = await imageCodec.decodeImage(uri).catch((cause: unknown) => {
     throw new FileRejectedError(name, 'unsupported', { cause });
@@ -67,24 +74,37 @@ async function reencodeImage(
     .finally(() => image.release());
 }
 
+/** Writes the image to `path` in `cacheFiles`, and resolves with its size in bytes. */
+async function writeImage(
+  { cacheFiles, imageCodec }: AttachmentContext['adapters'],
+  source: SourceFile,
+  { path, ...options }: ReencodeOptions & { path: string },
+): Promise<number> {
+  await cacheFiles.moveFile(await reencodeImage(imageCodec, source, options), path);
+  const sizeBytes = await readSizeWithinLimit(cacheFiles, path, source.name);
+  // When the disk fills up, Android's encoder leaves a truncated file and reports no error.
+  if (!isCompleteImage(await readLeadingBytes(cacheFiles, path, sizeBytes), options.format))
+    throw new Error(`The ${options.format} file is truncated at ${sizeBytes} bytes`);
+  return sizeBytes;
+}
+
 function importFile(
   { adapters, files }: AttachmentContext,
   { uri, name, kind }: SourceFile,
   isJobFull: boolean,
 ): Promise<AttachmentContent> {
-  const { cacheFiles, imageCodec, createId } = adapters;
+  const { cacheFiles, createId } = adapters;
   return files.withTemporaryPath(async (path) => {
     // Moving comes first, so that a rejected file is deleted too.
     await cacheFiles.moveFile(uri, path);
     if (isJobFull) throw new FileRejectedError(name, 'tooMany');
-    let sizeBytes = await readValidSize(cacheFiles, path, name);
+    let sizeBytes = await readSizeWithinLimit(cacheFiles, path, name);
+    if (sizeBytes === 0) throw new FileRejectedError(name, 'empty');
 
-    const format = selectStoredFormat(await readHeader(cacheFiles, path));
+    const format = selectStoredFormat(await readLeadingBytes(cacheFiles, path, HEADER_BYTE_COUNT));
     if (format !== 'pdf') {
       const source = { uri: cacheFiles.getUri(path), name, kind };
-      const encodedUri = await reencodeImage(imageCodec, source, { format, clockwiseDegrees: 0 });
-      await cacheFiles.moveFile(encodedUri, path);
-      sizeBytes = await readValidSize(cacheFiles, path, name);
+      sizeBytes = await writeImage(adapters, source, { path, format, clockwiseDegrees: 0 });
     }
 
     const { mime } = FILE_TYPES[format];
@@ -121,14 +141,12 @@ export function rotatePicture(
   { adapters, files }: AttachmentContext,
   picture: AttachmentContent,
 ): Promise<AttachmentContent> {
-  const { cacheFiles, imageCodec, createId } = adapters;
   return files.withTemporaryPath(async (path) => {
     // A scan is already cropped, so it is treated as a photo.
     const source = { uri: files.getUri(picture), name: picture.fileName, kind: 'photo' } as const;
-    const uri = await reencodeImage(imageCodec, source, { format: 'jpeg', clockwiseDegrees: 90 });
-    await cacheFiles.moveFile(uri, path);
-    const sizeBytes = await readValidSize(cacheFiles, path, picture.fileName);
-    const rotatedPicture = { ...picture, id: createId(), sizeBytes };
+    const options = { path, format: 'jpeg', clockwiseDegrees: 90 } as const;
+    const sizeBytes = await writeImage(adapters, source, options);
+    const rotatedPicture = { ...picture, id: adapters.createId(), sizeBytes };
     await files.storeFile(path, rotatedPicture);
     return rotatedPicture;
   });
