@@ -11,6 +11,7 @@ export const attachmentsMessages = defineMessages({
       library: 'Choose from the library',
       file: 'Pick a PDF or image file',
     },
+    waitingForFiles: 'Getting the files…',
     adding: 'Adding {{position}} of {{total}}…',
     limitReached: 'A job holds up to {{maxCount}} attachments. Delete one to add another.',
     pickFailed:
@@ -83,7 +84,8 @@ export const attachmentsMessages = defineMessages({
       library: 'Scegli dalla galleria',
       file: 'Scegli un PDF o un’immagine',
     },
-    adding: 'Aggiunta di {{position}} su {{total}}…',
+    waitingForFiles: 'Lettura dei file…',
+    adding: 'Aggiunta del file {{position}} di {{total}}…',
     limitReached:
       'Un lavoro può avere fino a {{maxCount}} allegati. Eliminane uno per aggiungerne un altro.',
     pickFailed: 'Impossibile leggere i file. Controlla il segnale e lo spazio libero, poi riprova.',

@@ -80,7 +80,7 @@ export function AttachmentsSection(editor: EditorSectionProps) {
           </TileRow>
         )}
       </View>
-      {section.progress && <ImportDialog {...section.progress} />}
+      {section.progressMessage !== undefined && <ImportDialog message={section.progressMessage} />}
     </View>
   );
 }

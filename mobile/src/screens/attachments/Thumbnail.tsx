@@ -4,6 +4,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
@@ -15,16 +16,22 @@ import { COMPACT_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET, useColors } from '..
 import { useAttachmentFile } from './useAttachmentFile';
 
 const BADGE_SIZE = 26;
+const ZERO_WIDTH_SPACE = '\u200B';
 
 interface ThumbnailProps {
   attachment: AttachmentContent;
   onPress: () => void;
 }
 
+function allowBreakBeforeExtension(fileName: string): string {
+  return fileName.replace(/\.\w+$/, (extension) => ZERO_WIDTH_SPACE + extension);
+}
+
 export function Thumbnail({ attachment, onPress }: ThumbnailProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { status, uri, retryUpload } = useAttachmentFile(attachment);
+  const [isUnreadable, setIsUnreadable] = useState(false);
   const { fileName } = attachment;
   const Icon = isPdf(attachment) ? FileText : ImageIcon;
   return (
@@ -34,8 +41,15 @@ export function Thumbnail({ attachment, onPress }: ThumbnailProps) {
         onPress={onPress}
         style={styles.preview}
       >
-        {uri && !isPdf(attachment) ? (
-          <Image source={{ uri }} cachePolicy="none" style={StyleSheet.absoluteFill} />
+        {uri && !isPdf(attachment) && !isUnreadable ? (
+          <Image
+            source={{ uri }}
+            cachePolicy="none"
+            // Otherwise iOS decodes each of up to 30 images at its full size of about 20 MB.
+            enforceEarlyResizing
+            onError={() => setIsUnreadable(true)}
+            style={StyleSheet.absoluteFill}
+          />
         ) : (
           <>
             <Icon size={22} color={colors.onSecondaryContainer} />
@@ -46,7 +60,7 @@ export function Thumbnail({ attachment, onPress }: ThumbnailProps) {
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               style={styles.name}
             >
-              {fileName}
+              {allowBreakBeforeExtension(fileName)}
             </Typography>
           </>
         )}

@@ -1,6 +1,8 @@
 import { LIMITS, type Attachment, type Job } from '@mastrino/core';
 import { buildAttachment, buildClient, buildJob } from '@mastrino/core/testing';
 import { act, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit/promise';
+import { Image, type ImageProps } from 'expo-image';
 import { createPdf } from '../../services/attachments/testing/testAccount';
 import { advanceTime, pressElements, renderApp } from '../../testing/renderApp';
 
@@ -49,6 +51,15 @@ describe('the camera', () => {
     expect(adapters.camera.isTorchOn).toBe(false);
   });
 
+  it('stays open on Back until the picture is stored', async () => {
+    const { imageCodec } = (await openJob()).adapters;
+    const decodeImage = imageCodec.decodeImage.bind(imageCodec);
+    imageCodec.decodeImage = (uri) => delay(2000).then(() => decodeImage(uri));
+    await pressElements('Take a photo', 'Shutter', 'Back');
+    await advanceTime(2000);
+    expect(screen.getByLabelText('The picture you took')).toBeOnTheScreen();
+  });
+
   it('reports a full disk', async () => {
     const { adapters } = await openJob();
     adapters.disk.isFull = true;
@@ -78,6 +89,22 @@ describe('the editor', () => {
     adapters.camera.isPermitted = false;
     await pressElements('Scan a document', PICK_FILE);
     expect(screen.getByLabelText('Manual.pdf, Not saved yet')).toBeOnTheScreen();
+  });
+
+  it('is covered until the picker has delivered its files', async () => {
+    const { filePicker } = (await openJob()).adapters;
+    filePicker.pickImages = () => delay(5000).then(() => []);
+    await pressElements('Choose from the library');
+    expect(screen.getByText('Getting the files…')).toBeOnTheScreen();
+    await advanceTime(5000);
+    expect(screen.queryByText('Getting the files…')).toBeNull();
+  });
+
+  it('is uncovered when the picker fails', async () => {
+    const { filePicker } = (await openJob()).adapters;
+    filePicker.pickImages = () => Promise.reject(new Error('The download failed'));
+    await pressElements('Choose from the library');
+    expect(screen.queryByText('Getting the files…')).toBeNull();
   });
 
   it('names a file above the size limit', async () => {
@@ -123,6 +150,23 @@ describe('the editor', () => {
     mediaClient.behaviour = 'succeed';
     await pressElements(...labels);
     expect(mediaClient.remoteFiles.size).toBe(1);
+  });
+});
+
+describe('the thumbnail of an image', () => {
+  const getImageProps = () => screen.UNSAFE_getByType(Image).props as ImageProps;
+  beforeEach(async () => {
+    await openJob();
+    await pressElements('Take a photo', 'Shutter', 'Done');
+  });
+
+  it('is decoded at its own size', () => {
+    expect(getImageProps().enforceEarlyResizing).toBe(true);
+  });
+
+  it('shows the file name if the image is unreadable', () => {
+    act(() => getImageProps().onError?.({ error: 'Decoding failed' }));
+    expect(screen.getByText(/^Photo .*\.jpg$/)).toBeOnTheScreen();
   });
 });
 

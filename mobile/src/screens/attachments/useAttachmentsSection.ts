@@ -1,5 +1,6 @@
 import { router, type Href } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
 import { useAdapters } from '../../hooks/useAdapters';
@@ -14,12 +15,13 @@ export type AttachmentSource = 'photo' | 'scan' | 'library' | 'file';
 
 export function useAttachmentsSection(editor: EditorSectionProps) {
   const { form } = editor;
+  const { t } = useTranslation();
   const { attachments } = useAccount();
   const { camera, filePicker } = useAdapters();
   const list = useAttachmentList(form);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const [rejections, setRejections] = useState<FileRejectedError[]>([]);
-  const [progress, setProgress] = useState<{ position: number; total: number }>();
+  const [progressMessage, setProgressMessage] = useState<string>();
 
   useEffect(() => attachments.suspendCleanup(), [attachments]);
   useEffect(
@@ -42,20 +44,23 @@ export function useAttachmentsSection(editor: EditorSectionProps) {
   }
 
   async function pickFiles(kind: 'photo' | 'document') {
+    Keyboard.dismiss();
+    // A picker closes before it has copied the files, which takes long for photos in the cloud.
+    setProgressMessage(t('attachments.waitingForFiles'));
     const maxCount = list.remainingCount;
     const picking = kind === 'photo' ? filePicker.pickImages(maxCount) : filePicker.pickDocuments();
     const files = await picking.catch((cause: unknown) => {
       throw new UserError('attachments.pickFailed', {}, { cause });
     });
-    const importing = attachments.importFiles(
+    const newRejections = await attachments.importFiles(
       files.map((file) => ({ ...file, kind })),
       {
         maxCount,
         onImport: list.addItem,
-        onProgress: (index) => setProgress({ position: index + 1, total: files.length }),
+        onProgress: (index) =>
+          setProgressMessage(t('attachments.adding', { position: index + 1, total: files.length })),
       },
     );
-    const newRejections = await importing.finally(() => setProgress(undefined));
     setRejections(newRejections);
     // New thumbnails can push the notices off the screen, so a toast points to them.
     const count = newRejections.length;
@@ -67,7 +72,8 @@ export function useAttachmentsSection(editor: EditorSectionProps) {
     setIsCameraDenied(false);
     setRejections([]);
     if (source === 'photo' || source === 'scan') return openCamera(source);
-    return pickFiles(source === 'library' ? 'photo' : 'document');
+    const kind = source === 'library' ? 'photo' : 'document';
+    return pickFiles(kind).finally(() => setProgressMessage(undefined));
   });
 
   return {
@@ -75,7 +81,7 @@ export function useAttachmentsSection(editor: EditorSectionProps) {
     isFull: list.remainingCount === 0,
     isCameraDenied,
     rejections,
-    progress,
+    progressMessage,
     addFromSource: addition.run,
     openSettings: useAsyncAction(() => camera.openSettings()).run,
     openViewer: (attachmentId: string) =>

@@ -1,4 +1,6 @@
 import dayjs from 'dayjs';
+import { noop } from 'es-toolkit/function';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ViewfinderHandle, ViewfinderProps } from '../../adapters/attachments/camera';
@@ -47,6 +49,10 @@ export function useCapture(form: JobForm, kind: ViewfinderProps['kind']) {
     });
   });
 
+  const isBusy = capture.isRunning || rotation.isRunning;
+  // Otherwise the job could be saved without the picture that is still being stored.
+  usePreventRemove(isBusy, noop);
+
   const viewfinderProps: ViewfinderProps = {
     ref: viewfinderRef,
     kind,
@@ -62,7 +68,7 @@ export function useCapture(form: JobForm, kind: ViewfinderProps['kind']) {
     isTorchOn,
     /** The picture under review. */
     picture,
-    isBusy: capture.isRunning || rotation.isRunning,
+    isBusy,
     canAddMore: list.remainingCount > 0,
     toggleTorch: () => setIsTorchOn(!isTorchOn),
     takePicture: capture.run,
