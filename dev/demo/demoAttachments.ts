@@ -26,6 +26,17 @@ async function renderFile(page: Page, svg: string, kind: Attachment['kind']) {
     : { mime: 'image/jpeg', content: await page.screenshot({ type: 'jpeg' }) };
 }
 
+export async function uploadAttachment(
+  serverUrl: string,
+  token: string,
+  { record, content }: { record: Attachment; content: Buffer },
+): Promise<void> {
+  await pushRecords(serverUrl, token, [{ entity: 'attachment', record }]);
+  await axios.put(`${serverUrl}/media/${record.id}`, content, {
+    headers: { Authorization: `Bearer ${token}`, 'Content-Type': record.mime },
+  });
+}
+
 /** Adds files to the jobs of `createDemoRecords`, as another device would. Chromium renders them. */
 export async function addDemoAttachments(serverUrl: string, token: string): Promise<void> {
   const browser = await launchChromium();
@@ -42,10 +53,7 @@ export async function addDemoAttachments(serverUrl: string, token: string): Prom
         sizeBytes: content.length,
         sortIndex,
       };
-      await pushRecords(serverUrl, token, [{ entity: 'attachment', record }]);
-      await axios.put(`${serverUrl}/media/${record.id}`, content, {
-        headers: { Authorization: `Bearer ${token}`, 'Content-Type': mime },
-      });
+      await uploadAttachment(serverUrl, token, { record, content });
     }
   } finally {
     await browser.close();

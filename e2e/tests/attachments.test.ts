@@ -166,6 +166,12 @@ it('stores a sideways photo upright and without its metadata', async () => {
   expect(/Exif|44\.49N/.test(text)).toBe(false);
 });
 
+it('stores a PNG as a PNG', async () => {
+  const phone = await openJob();
+  await pickFiles(phone, { 'Plan.png': await phone.page.screenshot({ type: 'png' }) });
+  expect((await readThumbnailFile(phone)).text.slice(1, 4)).toBe('PNG');
+});
+
 it('moves to the next attachment on a swipe', async () => {
   const phone = await openJob();
   const jpeg = await createJpegWithExif(phone);

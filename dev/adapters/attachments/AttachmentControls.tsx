@@ -3,13 +3,18 @@ import { PanelSection, PanelSwitch } from '../../preview/PanelControls';
 import { attachmentSwitchStore } from './attachmentSwitches';
 
 export function AttachmentControls() {
-  const { isCameraDenied, isDiskFull } = useStore(attachmentSwitchStore);
+  const { isCameraDenied, isCameraBroken, isDiskFull } = useStore(attachmentSwitchStore);
   return (
     <PanelSection title="Camera and files">
       <PanelSwitch
         label="Camera permission denied"
         value={isCameraDenied}
         onChange={(value) => attachmentSwitchStore.setState({ isCameraDenied: value })}
+      />
+      <PanelSwitch
+        label="Camera fails to start"
+        value={isCameraBroken}
+        onChange={(value) => attachmentSwitchStore.setState({ isCameraBroken: value })}
       />
       <PanelSwitch
         label="Disk is full"

@@ -1,5 +1,6 @@
 import type { ViewfinderProps } from '@mastrino/mobile/src/adapters/attachments/camera';
 import { useState } from 'react';
+import { attachmentSwitchStore } from './attachmentSwitches';
 import { drawDeliveryNote, drawSockets, drawSwitchboard } from './drawings';
 import { useFakeViewfinder } from './fakeCamera';
 
@@ -17,14 +18,15 @@ async function renderPicture(sceneUrl: string, filter: string): Promise<string> 
 }
 
 /** Shows a drawing in place of the camera's picture. Photos alternate between two scenes. */
-export function FakeViewfinder({ ref, kind, isTorchOn, onReady }: ViewfinderProps) {
+export function FakeViewfinder({ ref, kind, isTorchOn, onReady, onError }: ViewfinderProps) {
   const [pictureCount, setPictureCount] = useState(0);
   const drawPhoto = pictureCount % 2 === 0 ? drawSwitchboard : drawSockets;
   const scene = kind === 'scan' ? drawDeliveryNote() : drawPhoto();
   const sceneUrl = `data:image/svg+xml,${encodeURIComponent(scene)}`;
   const filter = isTorchOn ? 'brightness(1.15)' : 'none';
 
-  useFakeViewfinder(ref, onReady, () =>
+  const { isCameraBroken } = attachmentSwitchStore.getState();
+  useFakeViewfinder(ref, isCameraBroken ? onError : onReady, () =>
     renderPicture(sceneUrl, filter).finally(() => setPictureCount(pictureCount + 1)),
   );
   return <img alt="" src={sceneUrl} style={{ height: '100%', objectFit: 'cover', filter }} />;

@@ -1,11 +1,25 @@
 import { LIMITS } from '@mastrino/core';
-import { buildAttachment } from '@mastrino/core/testing';
-import { addDemoAttachments } from '@mastrino/dev/demo/demoAttachments';
+import { buildAttachment, buildClient, buildJob } from '@mastrino/core/testing';
+import { addDemoAttachments, uploadAttachment } from '@mastrino/dev/demo/demoAttachments';
 import { pushRecords } from '@mastrino/dev/demo/seedAccounts';
 import { pickFiles, takePicture } from '../../support/attachmentSteps';
+import { tapPanelControls } from '../../support/proSteps';
 import type { TourContext } from '../tour';
 
 const PDF = Buffer.from('%PDF-1.7');
+const ARCHIVED_JOB = buildJob({ title: 'Boiler wiring', status: 'archived' });
+
+async function addArchivedJob(serverUrl: string, token: string): Promise<void> {
+  await pushRecords(serverUrl, token, [
+    { entity: 'client', record: buildClient() },
+    { entity: 'job', record: ARCHIVED_JOB },
+  ]);
+  const content = Buffer.from('Not an image');
+  for (const [sortIndex, fileName] of ['Damaged.jpg', 'Boiler.jpg'].entries()) {
+    const fields = { id: `archived-${sortIndex}`, fileName, sortIndex, sizeBytes: content.length };
+    await uploadAttachment(serverUrl, token, { record: buildAttachment(fields), content });
+  }
+}
 
 async function captureViewer({ phone, t, server, captureScreen }: TourContext): Promise<void> {
   await phone.tapElements('Counter sockets');
@@ -57,7 +71,13 @@ async function captureAdding({ phone, t, captureScreen }: TourContext): Promise<
   await phone.tapElements(t('common.back'));
   await takePicture(phone);
 
-  await phone.tapElements('Preview panel', 'Camera permission denied', 'Preview panel');
+  await tapPanelControls(phone, 'Camera fails to start');
+  await phone.tapElements(t('attachments.sourceAction.photo'));
+  await phone.expectVisible(t('attachments.camera.unavailable'));
+  await captureScreen('camera-failed');
+  await phone.tapElements(t('common.back'));
+
+  await tapPanelControls(phone, 'Camera permission denied');
   await phone.tapElements(t('attachments.sourceAction.photo'));
   await revealSection({ phone, t });
   await captureScreen('camera-denied');
@@ -93,7 +113,32 @@ async function captureFullJob({ phone, t, captureScreen }: TourContext): Promise
   await captureScreen('adding');
   await phone.expectVisible(/“Receipt 27\.pdf”/);
   await phone.findField(t('jobEditor.description')).scrollIntoViewIfNeeded();
+  await captureScreen('too-many');
+  await phone.tapElements(t('common.save'), 'Counter sockets');
+  const notice = t('attachments.limitReached', { maxCount: LIMITS.attachmentsPerJob });
+  await phone.findElement(notice).scrollIntoViewIfNeeded();
+  // Ends the toast about the rejected files.
+  await phone.page.clock.fastForward(10_000);
   await captureScreen('full');
+}
+
+async function captureArchivedJob(
+  { phone, t, server, captureScreen }: TourContext,
+  userId: string,
+): Promise<void> {
+  await phone.page.unrouteAll();
+  await phone.page.goto(`${server.url}/jobs/${ARCHIVED_JOB.id}`);
+
+  await phone.tapElements(/^Damaged\.jpg,/);
+  await phone.expectVisible(t('attachments.unreadableImage'));
+  await captureScreen('viewer-unreadable');
+  await server.expireSessions(userId);
+  await phone.tapElements(t('attachments.next'));
+  await phone.expectVisible(t('attachments.unavailable.sessionExpired'));
+  await captureScreen('viewer-session-expired');
+  await phone.tapElements(t('common.back'));
+  await revealSection({ phone, t });
+  await captureScreen('archived');
 }
 
 function revealSection({ phone, t }: Pick<TourContext, 'phone' | 't'>): Promise<void> {
@@ -102,8 +147,9 @@ function revealSection({ phone, t }: Pick<TourContext, 'phone' | 't'>): Promise<
 
 export async function runTour(context: TourContext): Promise<void> {
   const { phone, t, server } = context;
-  const { token } = await context.signIn();
+  const { token, userId } = await context.signIn();
   await addDemoAttachments(server.url, token);
+  await addArchivedJob(server.url, token);
   const notUploaded = buildAttachment({ jobId: 'job-0-0', fileName: 'Meter.jpg', sortIndex: 9 });
   await pushRecords(server.url, token, [{ entity: 'attachment', record: notUploaded }]);
   await phone.restartApp();
@@ -112,4 +158,5 @@ export async function runTour(context: TourContext): Promise<void> {
   await captureAdding(context);
   await captureUploading(context);
   await captureFullJob(context);
+  await captureArchivedJob(context, userId);
 }
