@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COMPACT_FONT_SCALE, SPACING, useColors } from '../theme';
+import { useGoBack } from '../hooks/useGoBack';
+import { SPACING, useColors } from '../theme';
 import { IconAction } from './IconAction';
 import { Typography } from './Typography';
 
@@ -18,22 +18,20 @@ export interface ScreenProps {
 
 /** The frame of every screen: the header, below the status bar, and the background. */
 export function Screen({ title, actions, isRoot, children }: ScreenProps) {
-  const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { backgroundColor: colors.surface }]}>
       <View style={{ backgroundColor: colors.header, paddingTop: insets.top }}>
         <View style={[styles.header, isRoot && styles.rootHeader]}>
-          {!isRoot && (
-            <IconAction icon={ArrowLeft} label={t('common.back')} onPress={() => router.back()} />
-          )}
+          {!isRoot && <BackButton />}
           <Typography
             role="heading"
             variant={isRoot ? 'headlineSmall' : 'titleLarge'}
             color="primary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            isCompact
+            // The root title is the wordmark, which leaves the room to the badges.
+            allowFontScaling={!isRoot}
             style={isRoot ? styles.rootTitle : styles.title}
           >
             {title}
@@ -44,6 +42,12 @@ export function Screen({ title, actions, isRoot, children }: ScreenProps) {
       {children}
     </View>
   );
+}
+
+function BackButton() {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  return <IconAction icon={ArrowLeft} label={t('common.back')} onPress={goBack} />;
 }
 
 const styles = StyleSheet.create({

@@ -63,12 +63,27 @@ export async function renderApp({
   return startApp(adapters);
 }
 
-/** Presses, in turn, the last element with each accessibility label or, failing that, text. */
+/** The last element with this accessibility label or, failing that, text. */
+function getElement(label: string | RegExp) {
+  return screen.queryAllByLabelText(label).at(-1) ?? screen.getAllByText(label).at(-1);
+}
+
+/** Presses each element in turn. */
 export async function pressElements(...labels: (string | RegExp)[]): Promise<void> {
   for (const label of labels) {
-    fireEvent.press(screen.queryAllByLabelText(label).at(-1) ?? screen.getAllByText(label).at(-1));
+    fireEvent.press(getElement(label));
     await advanceTime();
   }
+}
+
+/** Presses an element twice before the app can render. */
+export async function doublePressElement(label: string): Promise<void> {
+  const element = getElement(label);
+  act(() => {
+    fireEvent.press(element);
+    fireEvent.press(element);
+  });
+  await advanceTime();
 }
 
 export function getField(label: string) {

@@ -1,36 +1,21 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
+import { useLocalSearchParams } from 'expo-router';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/ActionButton';
-import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { SaveFormScreen } from '../../components/SaveFormScreen';
 import { BillingFields } from './BillingFields';
 import { useClientForm } from './useClientForm';
 
 export function ClientFormScreen() {
   const { t } = useTranslation();
   const { clientId } = useLocalSearchParams<{ clientId?: string }>();
-  const { form, nameHint, submit } = useClientForm({ clientId, onSaved: leaveScreen });
-  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
-
-  function leaveScreen() {
-    allowLeaving();
-    router.back();
-  }
+  const { form, nameHint, submit } = useClientForm({ clientId });
 
   return (
-    <FormScreen
+    <SaveFormScreen
       title={t(clientId ? 'clients.edit' : 'clients.new')}
-      footer={
-        <ActionButton
-          icon={Check}
-          label={t('common.save')}
-          isLoading={submit.isRunning}
-          onPress={submit.run}
-        />
-      }
+      hasUnsavedChanges={form.formState.isDirty}
+      submit={submit}
     >
       <FormProvider {...form}>
         <FormTextField
@@ -50,6 +35,6 @@ export function ClientFormScreen() {
           multiline
         />
       </FormProvider>
-    </FormScreen>
+    </SaveFormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { buildClient, buildJob } from '@mastrino/core/testing';
 import { screen } from '@testing-library/react-native';
-import { fillFields, pressElements, renderApp } from '../../testing/renderApp';
+import { doublePressElement, fillFields, pressElements, renderApp } from '../../testing/renderApp';
 
 beforeEach(async () => {
   await renderApp({
@@ -10,6 +10,12 @@ beforeEach(async () => {
     },
   });
   await pressElements('Clients');
+});
+
+it('goes back one screen after a double tap on Back', async () => {
+  await pressElements('Bar Centrale');
+  await doublePressElement('Back');
+  expect(screen.getByLabelText('Search clients')).toBeOnTheScreen();
 });
 
 describe('a client', () => {

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmDeletion } from '../../components/ConfirmationDialog';
 import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useTable, useTables } from '../../hooks/useTables';
 import { assertClientHasNoJobs, deleteClient } from '../../services/clients';
 import { compareJobsNewestFirst, groupJobsByClient } from '../../stores/selectors';
@@ -14,6 +14,7 @@ export function useClientCard(clientId: string) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { database } = useAccount();
+  const goBack = useGoBack();
   const client = useTables((tables) => tables.client.get(clientId));
   const jobTable = useTable('job');
   const jobs = useMemo(
@@ -32,7 +33,7 @@ export function useClientCard(clientId: string) {
     )
       return;
     await deleteClient(database, clientId);
-    router.back();
+    goBack();
   });
 
   return { client, jobs, sections, deleteClient: deletion.run };

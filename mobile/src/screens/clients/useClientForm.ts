@@ -16,10 +16,9 @@ interface ClientFormOptions {
   /** Absent for a new client. */
   clientId?: string;
   initialName?: string;
-  onSaved: (clientId: string) => void;
 }
 
-export function useClientForm({ initialName, onSaved, ...options }: ClientFormOptions) {
+export function useClientForm({ initialName, ...options }: ClientFormOptions) {
   const { t } = useTranslation();
   const { database } = useAccount();
   const { createId } = useAdapters();
@@ -36,7 +35,7 @@ export function useClientForm({ initialName, onSaved, ...options }: ClientFormOp
     (client) => client.id !== clientId && getSearchableName(client) === name,
   );
 
-  const submit = useAsyncAction(() =>
+  const submit = useAsyncAction((onSaved: (clientId: string) => void) =>
     form.handleSubmit(async (fields) => {
       await saveClient(database, clientId, { baseline, edited: { ...baseline, ...fields } });
       onSaved(clientId);

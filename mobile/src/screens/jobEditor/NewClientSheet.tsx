@@ -13,13 +13,13 @@ interface NewClientSheetProps {
 
 export function NewClientSheet({ initialName, onCreated, onClose }: NewClientSheetProps) {
   const { t } = useTranslation();
-  const { form, nameHint, submit } = useClientForm({
-    initialName,
-    onSaved(clientId) {
-      onCreated(clientId);
-      onClose();
-    },
-  });
+  const { form, nameHint, submit } = useClientForm({ initialName });
+
+  function handleSaved(clientId: string) {
+    onCreated(clientId);
+    onClose();
+  }
+
   return (
     <Sheet title={t('clients.new')} onClose={onClose} hasUnsavedChanges={form.formState.isDirty}>
       <FormTextField
@@ -41,7 +41,7 @@ export function NewClientSheet({ initialName, onCreated, onClose }: NewClientShe
         icon={Check}
         label={t('clients.add')}
         isLoading={submit.isRunning}
-        onPress={submit.run}
+        onPress={() => submit.run(handleSaved)}
       />
     </Sheet>
   );

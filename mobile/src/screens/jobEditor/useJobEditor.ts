@@ -9,6 +9,7 @@ import { jobFormSchema } from '../../forms/jobForm';
 import { useAccount } from '../../hooks/useAccount';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useTables } from '../../hooks/useTables';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { deleteJobDraft } from '../../services/jobs/jobDrafts';
@@ -26,6 +27,7 @@ export function useJobEditor(seed: EditorSeed) {
   const { t } = useTranslation();
   const { database } = useAccount();
   const { createId } = useAdapters();
+  const goBack = useGoBack();
   const status = useTables((tables) => tables.job.get(jobId)?.status ?? 'open');
   const form = useForm({
     resolver: zodResolver(jobFormSchema),
@@ -57,7 +59,7 @@ export function useJobEditor(seed: EditorSeed) {
     flushDraft();
     await deleteJob(database, jobId);
     allowLeaving();
-    router.back();
+    goBack();
   });
 
   const reopening = useAsyncAction(async () => {
@@ -74,7 +76,7 @@ export function useJobEditor(seed: EditorSeed) {
 
   async function completeAndLeave() {
     await completeJob(database, jobId);
-    router.back();
+    goBack();
   }
 
   return {
@@ -83,7 +85,7 @@ export function useJobEditor(seed: EditorSeed) {
     hasChanges,
     isNew: !baseline,
     isSaving: submit.isRunning,
-    saveJob: () => submit.run(() => router.back()),
+    saveJob: () => submit.run(goBack),
     completeJob: () => submit.run(completeAndLeave),
     duplicateJob: () => (hasChanges ? submit.run(openDuplicate) : openDuplicate()),
     reopenJob: reopening.run,

@@ -14,10 +14,8 @@ import { useSettingsForm } from './useSettingsForm';
 export function PricingDefaultsSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { form, submit } = useSettingsForm(
-    pricingDefaultsFormSchema,
-    (settings) => createPricingDefaultsFormValues(settings, formatters),
-    onClose,
+  const { form, submit } = useSettingsForm(pricingDefaultsFormSchema, (settings) =>
+    createPricingDefaultsFormValues(settings, formatters),
   );
   return (
     <Sheet
@@ -42,7 +40,7 @@ export function PricingDefaultsSheet({ onClose }: { onClose: () => void }) {
         icon={Check}
         label={t('common.save')}
         isLoading={submit.isRunning}
-        onPress={submit.run}
+        onPress={() => submit.run(onClose)}
       />
     </Sheet>
   );

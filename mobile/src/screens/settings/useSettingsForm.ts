@@ -12,12 +12,11 @@ import { saveSettings, type SettingsFields } from '../../services/settings';
 export function useSettingsForm<Values extends FieldValues>(
   schema: z.ZodType<SettingsFields, Values>,
   createValues: (settings: Settings) => DefaultValues<Values>,
-  onSaved: () => void,
 ) {
   const { database } = useAccount();
   const [baseline] = useState(useSettings());
   const form = useForm({ resolver: zodResolver(schema), defaultValues: createValues(baseline) });
-  const submit = useAsyncAction(() =>
+  const submit = useAsyncAction((onSaved: () => void) =>
     form.handleSubmit(async (fields) => {
       await saveSettings(database, { baseline, edited: { ...baseline, ...fields } });
       onSaved();

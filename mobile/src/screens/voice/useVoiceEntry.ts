@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { JobForm } from '../../forms/jobForm';
 import { setFieldValue } from '../../forms/setFieldValue';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useSettings, useTable } from '../../hooks/useTables';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { VOICE_FIELD_NAMES } from '../../services/voice/voiceChange';
@@ -27,7 +27,7 @@ export function useVoiceEntry(form: JobForm) {
   const [originalValues] = useState(() => form.getValues());
   const [draft, setDraft] = useState(createVoiceDraft);
   const allowLeaving = useUnsavedChangesGuard(draft.text.trim() !== '');
-  const isLeavingRef = useRef(false);
+  const goBack = useGoBack();
   const preview = buildVoicePreview(draft, {
     values: originalValues,
     priceList,
@@ -45,11 +45,8 @@ export function useVoiceEntry(form: JobForm) {
   }
 
   function leaveScreen() {
-    // A second tap would also close the editor.
-    if (isLeavingRef.current) return;
-    isLeavingRef.current = true;
     allowLeaving();
-    router.back();
+    goBack();
   }
 
   function applyChanges() {
