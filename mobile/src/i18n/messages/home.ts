@@ -20,7 +20,7 @@ export const homeMessages = defineMessages({
   },
   it: {
     workValue: 'Valore del lavoro',
-    empty: 'Nessun lavoro questo mese — aggiungi il primo',
+    empty: 'Nessun lavoro questo mese.\nAggiungi il primo.',
     showChart: 'Mostra gli ultimi mesi',
     showFigures: 'Mostra i totali del mese',
     search: 'Cerca lavori',

@@ -116,7 +116,7 @@ export const jobEditorMessages = defineMessages({
     menuTitle: 'Questo lavoro',
     markCompleted: 'Segna come completato',
     duplicate: 'Duplica',
-    savesFirst: 'Prima salva le modifiche',
+    savesFirst: 'Le modifiche vengono salvate',
     deleteTitle: 'Eliminare questo lavoro?',
     deleteMessage:
       'Vengono eliminati anche ore, materiali e allegati, su tutti i tuoi dispositivi.',
