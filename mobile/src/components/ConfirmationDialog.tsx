@@ -1,9 +1,10 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { create } from 'zustand';
 import { i18n } from '../i18n';
-import { SPACING, useColors } from '../theme';
+import { COMPACT_FONT_SCALE, SPACING, useColors } from '../theme';
 import { ActionButton } from './ActionButton';
 import { Typography } from './Typography';
 
@@ -56,6 +57,10 @@ export function confirmDeletion(title: string, message: string): Promise<boolean
   });
 }
 
+export function useHasOpenDialog(): boolean {
+  return useConfirmationStore((state) => state.request !== undefined);
+}
+
 /** Rendered once, at the root. */
 export function ConfirmationDialog() {
   const { t } = useTranslation();
@@ -63,6 +68,8 @@ export function ConfirmationDialog() {
   // Not a percentage: on iOS, Paper applies it to an inner view whose parent is as high as the content.
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const request = useConfirmationStore((state) => state.request);
+  // A question must not outlive the account that it was asked in.
+  useEffect(() => () => settleRequest(false), []);
   if (!request) return null;
   return (
     <Portal>
@@ -72,7 +79,13 @@ export function ConfirmationDialog() {
         testID="confirmation"
         style={{ maxHeight, backgroundColor: colors.overlay }}
       >
-        <Dialog.Title style={styles.title}>{request.title}</Dialog.Title>
+        <Dialog.Title
+          numberOfLines={4}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.title}
+        >
+          {request.title}
+        </Dialog.Title>
         <ScrollView contentContainerStyle={styles.message}>
           <Typography variant="bodyLarge" color="onSurfaceVariant">
             {request.message}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { SPACING } from '../theme';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -16,6 +17,17 @@ interface ListRowProps {
 }
 
 export function ListRow({ title, subtitle, leading, trailing, onPress, isChecked }: ListRowProps) {
+  const isLargeText = useIsLargeText();
+  const amount = typeof trailing === 'string' && (
+    <Typography
+      variant="bodyLarge"
+      weight="bold"
+      isCompact={!isLargeText}
+      style={!isLargeText && styles.trailingAmount}
+    >
+      {trailing}
+    </Typography>
+  );
   const content = (
     <>
       {leading}
@@ -30,14 +42,9 @@ export function ListRow({ title, subtitle, leading, trailing, onPress, isChecked
                 {subtitle}
               </Typography>
             )}
+        {isLargeText && amount}
       </View>
-      {typeof trailing === 'string' ? (
-        <Typography variant="bodyLarge" weight="bold" isCompact>
-          {trailing}
-        </Typography>
-      ) : (
-        trailing
-      )}
+      {amount ? !isLargeText && amount : trailing}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -63,4 +70,5 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   title: { lineHeight: 21 },
+  trailingAmount: { maxWidth: '45%' },
 });

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { RADIUS, SPACING, TONES, TOUCH_TARGET, useColors, type Tone } from '../theme';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -20,15 +21,26 @@ export function Notice({
   action,
 }: NoticeProps) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { background, foreground } = TONES[tone];
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[background] }]}>
+    <View
+      aria-live="polite"
+      style={[
+        styles.notice,
+        isLargeText && styles.wrapping,
+        { backgroundColor: colors[background] },
+      ]}
+    >
       <Icon size={18} color={colors[foreground]} />
       <Typography color={foreground} style={styles.message}>
         {message}
       </Typography>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
+        <Touchable
+          onPress={() => action.onPress()}
+          style={[styles.action, isLargeText && styles.actionOnOwnLine]}
+        >
           <Typography weight="bold" color={foreground} isCompact>
             {action.label}
           </Typography>
@@ -47,6 +59,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.field,
   },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
   message: { flex: 1, paddingVertical: SPACING.sm },
   action: {
     minHeight: TOUCH_TARGET,
@@ -54,4 +67,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  actionOnOwnLine: { width: '100%', alignItems: 'flex-end' },
 });

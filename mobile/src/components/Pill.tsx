@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import {
   COMPACT_FONT_SCALE,
   RADIUS,
@@ -36,6 +37,9 @@ export function Pill({
   accessibilityLabel = detail ? `${label} · ${detail}` : label,
 }: PillProps) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
+  // A badge sits in a header, where large text needs the room of its icon.
+  const showsIcon = !(isLargeText && tone);
   const foreground = tone ? TONES[tone].foreground : 'onSurface';
   const backgroundColor = tone && colors[TONES[tone].background];
   return (
@@ -51,7 +55,7 @@ export function Pill({
           { backgroundColor, borderColor: backgroundColor ?? colors.outlineVariant },
         ]}
       >
-        {Icon && <Icon size={16} color={colors[foreground]} />}
+        {Icon && showsIcon && <Icon size={16} color={colors[foreground]} />}
         <Typography
           variant="labelLarge"
           color={foreground}
@@ -62,7 +66,7 @@ export function Pill({
           {label}
         </Typography>
         {detail !== undefined && (
-          <Typography variant="labelLarge" color={foreground} isCompact>
+          <Typography variant="labelLarge" color={foreground} isCompact style={styles.detail}>
             · {detail}
           </Typography>
         )}
@@ -105,6 +109,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   label: { flexShrink: 1 },
+  detail: { flexShrink: 0, maxWidth: 140 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   rowContent: {
     gap: SPACING.sm,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { SPACING, useColors } from '../theme';
 import { Typography } from './Typography';
 
@@ -14,12 +15,13 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, amount, isSticky, children }: SectionHeaderProps) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <View
       style={[
         styles.header,
         !children && styles.textOnly,
-        amount === undefined && styles.wrapping,
+        (amount === undefined || isLargeText) && styles.wrapping,
         isSticky && { backgroundColor: colors.surface },
       ]}
     >
@@ -37,7 +39,7 @@ export function SectionHeader({ title, amount, isSticky, children }: SectionHead
           {amount}
         </Typography>
       )}
-      {children}
+      {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -48,4 +50,5 @@ const styles = StyleSheet.create({
   wrapping: { flexWrap: 'wrap' },
   title: { flexGrow: 1, flexShrink: 1 },
   amount: { flexShrink: 0 },
+  actions: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACING.sm },
 });

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { COMPACT_FONT_SCALE, SPACING, TOUCH_TARGET, useColors } from '../theme';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Touchable } from './Touchable';
@@ -24,6 +25,7 @@ export function SelectField({
   ...frameProps
 }: SelectFieldProps) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <FieldFrame {...frameProps}>
       <Touchable
@@ -41,7 +43,7 @@ export function SelectField({
         >
           {value ?? placeholder}
         </Typography>
-        {!isReadOnly && <Icon size={20} color={colors.onSurface} />}
+        {!isReadOnly && !isLargeText && <Icon size={20} color={colors.onSurface} />}
       </Touchable>
     </FieldFrame>
   );

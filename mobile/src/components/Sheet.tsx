@@ -27,9 +27,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../theme';
 import { confirmDiscard } from './ConfirmationDialog';
 import { IconAction } from './IconAction';
+import { useSheetRegistration } from './openSheets';
 import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './SheetParts';
 import { InputComponentContext } from './TextField';
 import { Typography } from './Typography';
+import { Underlay } from './Underlay';
 
 interface SheetProps {
   title: string;
@@ -66,6 +68,7 @@ export function Sheet({
 }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { isCovered } = useSheetRegistration();
   const modalRef = useRef<BottomSheetModal>(null);
   const listSnapPoints = useMemo(
     () => [listHeight ? HANDLE_AND_HEADER_HEIGHT + listHeight + insets.bottom : '100%'],
@@ -158,18 +161,18 @@ export function Sheet({
     >
       <InputComponentContext value={BottomSheetTextInput as ComponentType<TextInputProps>}>
         {holdsList ? (
-          <View {...dialogProps} style={styles.fill}>
+          <Underlay {...dialogProps} isCovered={isCovered} style={styles.fill}>
             {header}
             {children}
-          </View>
+          </Underlay>
         ) : (
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View {...dialogProps}>
+            <Underlay {...dialogProps} isCovered={isCovered}>
               {header}
               <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
                 {children}
               </View>
-            </View>
+            </Underlay>
           </BottomSheetScrollView>
         )}
       </InputComponentContext>

@@ -3,6 +3,8 @@ import { Text } from 'react-native-paper';
 import { COMPACT_FONT_SCALE, FONT_FAMILIES, useColors, type ColorRole } from '../theme';
 
 const MAX_FONT_SCALE = 2;
+/** Headings start large, and at twice their size a single word is wider than the screen. */
+const MAX_HEADING_FONT_SCALE = 1.5;
 
 type TypographyProps = ComponentProps<typeof Text> & {
   color?: ColorRole;
@@ -29,7 +31,9 @@ export function Typography({
   return (
     <Text
       variant={variant}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        /^(body|label)/.test(variant) ? MAX_FONT_SCALE : MAX_HEADING_FONT_SCALE
+      }
       style={[{ color: colors[color] }, weight && { fontFamily: FONT_FAMILIES[weight] }, style]}
       {...(isCompact && COMPACT_PROPS)}
       {...textProps}

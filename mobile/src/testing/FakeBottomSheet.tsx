@@ -1,11 +1,13 @@
 // Replaces @gorhom/bottom-sheet in Jest. The library's own mock never closes.
 import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
+import { Portal } from 'react-native-paper';
 
-export { Fragment as BottomSheetModalProvider } from 'react';
 export {
   ScrollView as BottomSheetScrollView,
   TextInput as BottomSheetTextInput,
 } from 'react-native';
+
+export const BottomSheetModalProvider = Portal.Host;
 
 export function BottomSheetModal({
   ref,
@@ -24,5 +26,5 @@ export function BottomSheetModal({
       onDismiss();
     },
   }));
-  return isPresented && children;
+  return isPresented && <Portal>{children}</Portal>;
 }

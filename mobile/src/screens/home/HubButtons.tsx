@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SPACING, TOUCH_TARGET, useColors } from '../../theme';
 
 const DESTINATIONS = [
@@ -24,10 +25,15 @@ const DESTINATIONS = [
 export const HubButtons = memo(function HubButtons() {
   const { t } = useTranslation();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
       {DESTINATIONS.map(({ href, icon: Icon, feature }) => (
-        <Touchable key={href} onPress={() => router.navigate(href)} style={styles.button}>
+        <Touchable
+          key={href}
+          onPress={() => router.navigate(href)}
+          style={[styles.button, isLargeText && styles.wideButton]}
+        >
           <View style={[styles.tile, { backgroundColor: colors.primaryContainer }]}>
             <Icon size={22} color={colors.onPrimaryContainer} />
           </View>
@@ -49,6 +55,7 @@ const styles = StyleSheet.create({
     marginHorizontal: -SPACING.sm,
   },
   button: { flexGrow: 1, minWidth: '15%', alignItems: 'center', gap: SPACING.xs },
+  wideButton: { minWidth: '33%' },
   tile: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

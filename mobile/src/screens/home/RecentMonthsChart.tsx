@@ -5,6 +5,7 @@ import { BarChart } from 'react-native-gifted-charts';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTables } from '../../hooks/useTables';
 import { selectHomeMonth } from '../../stores/homeMonthStore';
 import { groupJobsByMonth } from '../../stores/selectors';
@@ -32,6 +33,7 @@ export function RecentMonthsChart({
   width: number;
 }) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { formatMonth, formatShortMonth, formatMoney, formatShortMoney } = useFormatters();
   const jobsByMonth = useTables((tables) => groupJobsByMonth(tables.job));
   const columns = listChartMonths(selectedMonth).map((month) => ({
@@ -42,30 +44,32 @@ export function RecentMonthsChart({
   const barSpacing = width / MONTH_COUNT - BAR_WIDTH;
 
   return (
-    <View style={[styles.chart, { paddingLeft: barSpacing / 2 }]}>
-      <BarChart
-        data={columns.map(({ total, isSelected }) => ({
-          value: total,
-          frontColor: isSelected ? colors.primary : colors.inversePrimary,
-        }))}
-        maxValue={Math.max(1, ...columns.map(({ total }) => total))}
-        width={width}
-        height={BAR_HEIGHT}
-        barWidth={BAR_WIDTH}
-        spacing={barSpacing}
-        initialSpacing={0}
-        endSpacing={0}
-        minHeight={3}
-        barBorderRadius={6}
-        yAxisExtraHeight={0}
-        yAxisLabelWidth={0}
-        hideRules
-        hideYAxisText
-        xAxisThickness={0}
-        yAxisThickness={0}
-        disableScroll
-        disablePress
-      />
+    <View style={[styles.chart, isLargeText && styles.tallChart, { paddingLeft: barSpacing / 2 }]}>
+      <View aria-hidden>
+        <BarChart
+          data={columns.map(({ total, isSelected }) => ({
+            value: total,
+            frontColor: isSelected ? colors.primary : colors.inversePrimary,
+          }))}
+          maxValue={Math.max(1, ...columns.map(({ total }) => total))}
+          width={width}
+          height={BAR_HEIGHT}
+          barWidth={BAR_WIDTH}
+          spacing={barSpacing}
+          initialSpacing={0}
+          endSpacing={0}
+          minHeight={3}
+          barBorderRadius={6}
+          yAxisExtraHeight={0}
+          yAxisLabelWidth={0}
+          hideRules
+          hideYAxisText
+          xAxisThickness={0}
+          yAxisThickness={0}
+          disableScroll
+          disablePress
+        />
+      </View>
       <View style={[StyleSheet.absoluteFill, styles.columns]}>
         {columns.map(({ month, total, isSelected }) => (
           <Touchable
@@ -93,6 +97,7 @@ export function RecentMonthsChart({
 
 const styles = StyleSheet.create({
   chart: { height: BAR_HEIGHT + 40, overflow: 'hidden' },
+  tallChart: { height: BAR_HEIGHT + 50 },
   columns: { flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
 });

@@ -10,6 +10,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, ScrollView } from 'react-native';
 import {
   advanceTime,
+  doublePressElement,
   fillFields,
   getField,
   pressElements,
@@ -66,12 +67,7 @@ describe('a new job', () => {
   });
 
   it('opens once after a double tap', async () => {
-    const button = screen.getByText('New job');
-    act(() => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
-    await advanceTime();
+    await doublePressElement('New job');
     expect(screen.getAllByTestId('job-total', { includeHiddenElements: true })).toHaveLength(1);
   });
 
@@ -145,6 +141,26 @@ describe('an existing job', () => {
     await pressElements('Add labour');
     await fillFields({ Time: '30 min', 'Rate for these hours': '32,25' });
     expect(screen.getByTestId('line-amount')).toHaveTextContent('€16.13');
+  });
+
+  it.each([
+    ['1', '1:…', '1:'],
+    ['50', '50 min', '50 min'],
+  ])('completes the time %s with the chip "%s"', async (text, chipLabel, expectedText) => {
+    await pressElements('Add labour');
+    await fillFields({ Time: text });
+    await pressElements(chipLabel);
+    expect(getField('Time')).toHaveDisplayValue(expectedText);
+  });
+
+  it('is hidden from screen readers behind a sheet', async () => {
+    await pressElements('Add material');
+    expect(screen.queryByLabelText('Save')).toBeNull();
+  });
+
+  it('is hidden from screen readers behind a dialog', async () => {
+    await pressElements('More actions', 'Delete');
+    expect(screen.queryByLabelText('Save')).toBeNull();
   });
 
   it('never lengthens an entry with Decrease', async () => {

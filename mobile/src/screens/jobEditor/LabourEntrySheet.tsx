@@ -18,6 +18,15 @@ import type { LineSheetProps } from './useLineList';
 const STEP_MINUTES = 15;
 const PRESET_MINUTES = [15, 30, 60, 120, 240, 480];
 
+/** The ways to continue a whole number that the decimal keypad has no keys for. */
+function listCompletions(durationText: string) {
+  if (!/^\d+$/.test(durationText)) return [];
+  return [
+    { label: `${durationText}:…`, text: `${durationText}:` },
+    { label: `${durationText} min`, text: `${durationText} min` },
+  ];
+}
+
 export function LabourEntrySheet({
   line,
   jobRateCents,
@@ -61,20 +70,19 @@ export function LabourEntrySheet({
     >
       <FieldRow control={control} names={['minutes']}>
         <Stepper onStep={(step) => setMinutes((minutes ?? 0) + step * STEP_MINUTES)}>
-          <FormTextField
+          <FormNumberField
             control={control}
             name="minutes"
             label={t('jobEditor.duration')}
             placeholder={t('jobEditor.durationPlaceholder')}
             suffix={durationEcho}
-            keyboardType="numbers-and-punctuation"
-            autoCapitalize="none"
-            autoCorrect={false}
-            selectTextOnFocus
           />
         </Stepper>
       </FieldRow>
       <PillRow>
+        {listCompletions(durationText).map(({ label, text }) => (
+          <Pill key={label} label={label} onPress={() => setFieldValue(form, 'minutes', text)} />
+        ))}
         {PRESET_MINUTES.map((preset) => (
           <Pill
             key={preset}

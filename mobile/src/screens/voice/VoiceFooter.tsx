@@ -4,7 +4,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { Typography } from '../../components/Typography';
 import { useFormatters } from '../../hooks/useFormatters';
 import { isApplicable, isApplied } from '../../services/voice/voiceChange';
-import { SPACING } from '../../theme';
+import { COMPACT_FONT_SCALE, SPACING } from '../../theme';
 import type { VoiceEntryController } from './useVoiceEntry';
 
 /** The two buttons wrap below a total that is too long to stand beside them. */
@@ -18,16 +18,31 @@ export function VoiceFooter({ voiceEntry }: { voiceEntry: VoiceEntryController }
   return (
     <>
       {unresolvedCount > 0 && (
-        <Typography color="tertiary" weight="medium" aria-live="polite">
+        <Typography
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          color="tertiary"
+          weight="medium"
+          aria-live="polite"
+        >
           {t('voice.unresolvedCount', { count: unresolvedCount })}
         </Typography>
       )}
       <View style={styles.row}>
         <View accessible style={styles.fill}>
-          <Typography variant="bodySmall" color="onSurfaceVariant" isCompact>
+          <Typography
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            variant="bodySmall"
+            color="onSurfaceVariant"
+            isCompact
+          >
             {t('voice.newTotal')}
           </Typography>
-          <Typography variant="headlineSmall" isCompact testID="voice-total">
+          <Typography
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            variant="headlineSmall"
+            isCompact
+            testID="voice-total"
+          >
             {formatMoney(totals.total)}
           </Typography>
         </View>
