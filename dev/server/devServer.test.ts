@@ -80,7 +80,7 @@ describe.each([
 
   test("an account's sessions can be expired", async () => {
     await client.sendRequest('DELETE', `/dev/accounts/${client.session.userId}/sessions`);
-    expectError(await client.sendRequest('GET', '/auth/session'), 'sessionExpired');
+    expectError(await client.sendRequest('GET', '/sync/pull'), 'sessionExpired');
   });
 
   test.each([

@@ -139,7 +139,7 @@ const summarySchema = z
     grandTotalCents: sumCentsSchema,
     /** Hash of the content last sent; detects a later change that leaves the total the same. */
     sentContentHash: createTextSchema(LIMITS.nameLength).optional(),
-    /** The jobs as of the last completed share; `jobIds` can change after reopening. */
+    /** The jobs of every completed share; `jobIds` can change after reopening. */
     sentJobIds: z.array(idSchema).max(LIMITS.jobsPerSummary).optional(),
   })
   .refine((summary) => summary.fromMonth <= summary.toMonth, {

@@ -51,12 +51,8 @@ export type Credentials = z.infer<typeof signInRequestSchema>;
 export type ResetCodeRequest = z.infer<typeof resetCodeRequestSchema>;
 export type ResetPasswordRequest = z.infer<typeof resetPasswordRequestSchema>;
 
-/** The response of `GET /auth/session`. */
-export interface AccountResponse {
+export interface SessionResponse {
+  token: string;
   userId: string;
   trialStartedAt: number;
-}
-
-export interface SessionResponse extends AccountResponse {
-  token: string;
 }

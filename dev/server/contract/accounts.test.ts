@@ -69,12 +69,12 @@ describeEachBackend(({ server, client }) => {
   describe('deleting an account', () => {
     test('refuses a wrong password and keeps the session', async () => {
       expectError(await deleteAccount('wrong'), 'wrongPassword');
-      expect((await client.sendRequest('GET', '/auth/session')).status).toBe(200);
+      expect((await client.sendRequest('GET', '/sync/pull')).status).toBe(200);
     });
 
     test('ends its sessions and its credentials', async () => {
       expect((await deleteAccount()).status).toBe(204);
-      expectError(await client.sendRequest('GET', '/auth/session'), 'sessionExpired');
+      expectError(await client.sendRequest('GET', '/sync/pull'), 'sessionExpired');
       expectError(await client.signIn(), 'invalidCredentials');
     });
 

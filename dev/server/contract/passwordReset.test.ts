@@ -31,7 +31,7 @@ describeEachBackend(({ server, client, mailer }) => {
 
   test('a reset revokes every session and starts a new one', async () => {
     const { body: session } = await resetPassword(await receiveCode());
-    expectError(await client.sendRequest('GET', '/auth/session'), 'sessionExpired');
+    expectError(await client.sendRequest('GET', '/sync/pull'), 'sessionExpired');
     expect(await client.cloneWith({ session }).pullRecords()).toEqual([]);
   });
 

@@ -2,7 +2,6 @@ import { DAY_MS, expectError, type TestClient } from '@mastrino/server/testing/h
 import { describeEachBackend } from '../testing/describeEachBackend';
 
 const PROTECTED_ROUTES = [
-  ['GET', '/auth/session'],
   ['DELETE', '/auth/session'],
   ['DELETE', '/auth/account'],
   ['POST', '/sync/push'],
@@ -11,16 +10,11 @@ const PROTECTED_ROUTES = [
   ['GET', '/media/key-1'],
 ];
 
-function readSession(client: TestClient) {
-  return client.sendRequest('GET', '/auth/session');
+function requestPull(client: TestClient) {
+  return client.sendRequest('GET', '/sync/pull');
 }
 
 describeEachBackend(({ server, client }) => {
-  test('a session reports its user and the start of the trial', async () => {
-    const { userId, trialStartedAt } = client.session;
-    expect((await readSession(client)).body).toEqual({ userId, trialStartedAt });
-  });
-
   test.each(PROTECTED_ROUTES)('%s %s needs a token', async (method, path) => {
     client.session.token = '';
     expectError(await client.sendRequest(method, path), 'sessionExpired');
@@ -29,13 +23,13 @@ describeEachBackend(({ server, client }) => {
   test("signing out revokes only that device's token", async () => {
     const otherDevice = client.cloneWith({ session: (await client.signIn()).body });
     await client.sendRequest('DELETE', '/auth/session');
-    expectError(await readSession(client), 'sessionExpired');
-    expect((await readSession(otherDevice)).status).toBe(200);
+    expectError(await requestPull(client), 'sessionExpired');
+    expect((await requestPull(otherDevice)).status).toBe(200);
   });
 
   test('a token expires after 90 days without use', async () => {
     server.clock.now += 90 * DAY_MS;
-    expectError(await readSession(client), 'sessionExpired');
+    expectError(await requestPull(client), 'sessionExpired');
   });
 
   test('using a token extends it', async () => {
@@ -43,7 +37,7 @@ describeEachBackend(({ server, client }) => {
     await client.pullPage();
     server.clock.now += 89 * DAY_MS;
     await server.runMaintenance();
-    expect((await readSession(client)).status).toBe(200);
+    expect((await requestPull(client)).status).toBe(200);
   });
 
   test('a sign-in that verified a since replaced password gets no session', async () => {

@@ -55,6 +55,13 @@ describeEachBackend(({ server, client }) => {
     expect((await connectThroughProxy(client, '203.0.113.2').signIn()).status).toBe(200);
   });
 
+  test('an IP address can create 500 accounts in an hour', async () => {
+    const createAccount = () =>
+      connectThroughProxy(new TestClient(server.url), '203.0.113.4').createAccount();
+    for (let batch = 0; batch < 10; batch++) await runConcurrently(50, createAccount);
+    await expect(createAccount()).rejects.toThrow('tooManyAttempts');
+  });
+
   test('an X-Forwarded-For entry that the client wrote is ignored', async () => {
     await exhaustAddressLimit((index) => `198.51.100.${index}, 203.0.113.3`);
     expectError(await connectThroughProxy(client, '203.0.113.3').signIn(), 'tooManyAttempts');

@@ -39,9 +39,7 @@ export function createInMemoryAuthRepository(database: InMemoryDatabase): AuthRe
 
     findSession(tokenHash) {
       const { account, session } = findAccountSession(tokenHash);
-      if (!account) return Promise.resolve(undefined);
-      const { id: userId, trialStartedAt } = account.user;
-      return Promise.resolve({ ...session, userId, trialStartedAt });
+      return Promise.resolve(account && { ...session, userId: account.user.id });
     },
 
     extendSession({ tokenHash, expiresAt }) {

@@ -15,6 +15,11 @@ export function createAccountService(dependencies: Dependencies) {
     windowSeconds: 15 * 60,
     maxAttempts: { email: 10, ipAddress: 100 },
   });
+  const creationLimit = createRateLimit(repositories.createRateLimiter, {
+    name: 'accountCreation',
+    windowSeconds: 60 * 60,
+    maxAttempts: { email: 20, ipAddress: 500 },
+  });
 
   async function checkPassword(user: User | undefined, password: string, attempt: Attempt) {
     await failureLimit.assertBelowLimit(attempt);
@@ -31,6 +36,7 @@ export function createAccountService(dependencies: Dependencies) {
     async createAccount(credentials: Credentials, ipAddress: string): Promise<SessionResponse> {
       const { email, password } = credentials;
       await failureLimit.assertBelowLimit({ email, ipAddress });
+      await creationLimit.countAttempt({ email, ipAddress });
       const passwordHash = await hashPassword(password, passwordHashCost);
       const user = { id: randomUUID(), email, passwordHash, trialStartedAt: getNow() };
       if (!(await repositories.auth.createUser(user))) {

@@ -1,5 +1,3 @@
-import type { AccountResponse } from '@mastrino/core';
-
 export interface User {
   id: string;
   email: string;
@@ -28,7 +26,7 @@ export interface AuthRepository {
 
   /** Resolves to false if `user.passwordHash` is no longer current, as after a concurrent reset. */
   createSession(user: User, session: Session): Promise<boolean>;
-  findSession(tokenHash: string): Promise<(AccountResponse & Session) | undefined>;
+  findSession(tokenHash: string): Promise<(Session & { userId: string }) | undefined>;
   extendSession(session: Session): Promise<void>;
   deleteSession(tokenHash: string): Promise<void>;
 

@@ -4,7 +4,6 @@ import {
   resetCodeRequestSchema,
   resetPasswordRequestSchema,
   signInRequestSchema,
-  type AccountResponse,
 } from '@mastrino/core';
 import { json, Router, type Request } from 'express';
 import type { Dependencies } from '../dependencies';
@@ -41,11 +40,6 @@ export function createAuthRouter(dependencies: Dependencies): Router {
   router.post('/session', readJson, async (request, response) => {
     const credentials = parseRequest(signInRequestSchema, request.body);
     response.json(await accounts.signIn(credentials, getIpAddress(request)));
-  });
-
-  router.get('/session', checkSession, (_request, response) => {
-    const { userId, trialStartedAt } = response.locals.session;
-    response.json({ userId, trialStartedAt } satisfies AccountResponse);
   });
 
   router.delete('/session', checkSession, async (_request, response) => {

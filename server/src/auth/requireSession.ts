@@ -1,4 +1,3 @@
-import type { SessionResponse } from '@mastrino/core';
 import type { RequestHandler } from 'express';
 import type { Dependencies } from '../dependencies';
 import { createSessionExpiredError } from '../http/apiError';
@@ -7,7 +6,7 @@ import { createSessionService } from './sessionService';
 declare module 'express-serve-static-core' {
   interface Locals {
     /** Set by `requireSession`. */
-    session: SessionResponse;
+    session: { token: string; userId: string };
   }
 }
 
@@ -17,7 +16,7 @@ export function requireSession(dependencies: Dependencies): RequestHandler {
   return async (request, response, next) => {
     const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
     if (!token) throw createSessionExpiredError();
-    response.locals.session = await sessions.authenticateToken(token);
+    response.locals.session = { token, userId: await sessions.authenticateToken(token) };
     next();
   };
 }

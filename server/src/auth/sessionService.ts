@@ -22,7 +22,8 @@ export function createSessionService({ repositories: { auth }, getNow }: Depende
       return { token, userId: user.id, trialStartedAt: user.trialStartedAt };
     },
 
-    async authenticateToken(token: string): Promise<SessionResponse> {
+    /** Resolves to the user's id. */
+    async authenticateToken(token: string): Promise<string> {
       const now = getNow();
       const session = await auth.findSession(computeSha256(token));
       if (!session || session.expiresAt <= now) throw createSessionExpiredError();
@@ -31,7 +32,7 @@ export function createSessionService({ repositories: { auth }, getNow }: Depende
       if (expiresAt - session.expiresAt >= EXTENSION_INTERVAL_MS) {
         await auth.extendSession({ tokenHash: session.tokenHash, expiresAt });
       }
-      return { token, userId: session.userId, trialStartedAt: session.trialStartedAt };
+      return session.userId;
     },
 
     revokeToken: (token: string) => auth.deleteSession(computeSha256(token)),

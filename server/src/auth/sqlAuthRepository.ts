@@ -1,4 +1,3 @@
-import type { AccountResponse } from '@mastrino/core';
 import type { Database } from '../database/database';
 import type { AuthRepository, Session, User } from './authRepository';
 
@@ -45,11 +44,9 @@ export function createSqlAuthRepository(database: Database): AuthRepository {
     },
 
     async findSession(tokenHash) {
-      const { rows } = await database.query<AccountResponse & Session>(
-        `SELECT user_id AS "userId", trial_started_at AS "trialStartedAt",
-                token_hash AS "tokenHash", expires_at AS "expiresAt"
-         FROM sessions JOIN users ON users.id = user_id
-         WHERE token_hash = $1`,
+      const { rows } = await database.query<Session & { userId: string }>(
+        `SELECT user_id AS "userId", token_hash AS "tokenHash", expires_at AS "expiresAt"
+         FROM sessions WHERE token_hash = $1`,
         [tokenHash],
       );
       return rows[0];

@@ -1,7 +1,7 @@
 import { syncOpSchema } from '@mastrino/core';
 import * as builders from '@mastrino/core/testing';
 import fc from 'fast-check';
-import { buildClientOp, buildOp } from '../testing/testClient';
+import { buildClientOp, buildOp, TestClient } from '../testing/testClient';
 import { setUpServer, type TestServer } from '../testing/testServer';
 
 const PARAMETERS = {
@@ -60,8 +60,11 @@ beforeAll(async () => {
 
 test('a batch of mutated ops stores the newest valid versions and rejects the invalid ops', async () => {
   const batchArbitrary = fc.array(opArbitrary, { maxLength: 40, size: 'max' });
+  let accountCount = 0;
   const property = fc.asyncProperty(batchArbitrary, async (ops) => {
-    const client = await server.createAccount();
+    // One address may create only so many accounts.
+    const headers = { 'X-Forwarded-For': `2001:db8::${(++accountCount).toString(16)}` };
+    const client = await new TestClient(server.url).cloneWith({ headers }).createAccount();
     const receivedOps: unknown[] = JSON.parse(JSON.stringify(ops));
     const validOps = receivedOps.flatMap((op) => syncOpSchema.safeParse(op).data ?? []);
     const expectedRecords = validOps
