@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONES, useColors, type Tone } from '../theme';
 import { Typography } from './Typography';
@@ -11,7 +12,12 @@ interface AvatarProps {
 }
 
 /** A tinted circle that holds an icon, initials or a day number. */
-export function Avatar({ icon: Icon, text, tone = 'primary', size = 40 }: AvatarProps) {
+export const Avatar = memo(function Avatar({
+  icon: Icon,
+  text,
+  tone = 'primary',
+  size = 40,
+}: AvatarProps) {
   const colors = useColors();
   const { background, foreground } = TONES[tone];
   return (
@@ -30,7 +36,7 @@ export function Avatar({ icon: Icon, text, tone = 'primary', size = 40 }: Avatar
       )}
     </View>
   );
-}
+});
 
 export function getInitials(name: string): string {
   return name
