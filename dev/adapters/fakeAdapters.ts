@@ -2,12 +2,13 @@ import type { Adapters } from '@mastrino/mobile/src/adapters';
 import type { TokenStorage } from '@mastrino/mobile/src/adapters/tokenStorage';
 import { memoize } from 'es-toolkit/function';
 import { createFakeAttachmentAdapters } from './attachments/fakeAdapters';
-import { createFakeBillingAdapters } from './billing/fakeAdapters';
-import { createFakeExportAdapters } from './exports/fakeAdapters';
+import { FakeBilling } from './billing/FakeBilling';
+import { FakePdfPrinter } from './exports/FakePdfPrinter';
+import { InMemoryShareSheet } from './exports/InMemoryShareSheet';
 import { FakeApiClient } from './FakeApiClient';
 import { FakeMonitor } from './FakeMonitor';
 import { InMemoryStorage } from './InMemoryStorage';
-import { createFakeSpeechAdapters } from './speech/fakeAdapters';
+import { FakeSpeechRecognizer } from './speech/FakeSpeechRecognizer';
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 
@@ -37,8 +38,9 @@ export function createFakeAdapters() {
     networkMonitor: new FakeMonitor(),
     foregroundMonitor: new FakeMonitor(),
     ...createFakeAttachmentAdapters(),
-    ...createFakeBillingAdapters(),
-    ...createFakeExportAdapters(),
-    ...createFakeSpeechAdapters(),
+    billing: new FakeBilling(),
+    pdfPrinter: new FakePdfPrinter(),
+    shareSheet: new InMemoryShareSheet(),
+    speechRecognizer: new FakeSpeechRecognizer(),
   } satisfies Adapters;
 }

@@ -6,9 +6,9 @@ import type { TokenStorage } from '@mastrino/mobile/src/adapters/tokenStorage';
 import { createApiClient } from '@mastrino/mobile/src/services/api/apiClient';
 import { switchStore } from '../preview/serverControl';
 import { createPreviewAttachmentAdapters } from './attachments/previewAdapters';
-import { createPreviewBillingAdapters } from './billing/previewAdapters';
+import { previewBilling } from './billing/previewBilling';
 import { createPreviewExportAdapters } from './exports/previewAdapters';
-import { createPreviewSpeechAdapters } from './speech/previewAdapters';
+import { previewSpeechRecognizer } from './speech/previewSpeechRecognizer';
 
 const TOKEN_KEY = 'sessionToken';
 
@@ -44,9 +44,9 @@ export function createPreviewAdapters(serverUrl: string): Adapters {
     tokenStorage: fakeTokenStorage,
     networkMonitor: fakeNetworkMonitor,
     foregroundMonitor: appStateMonitor,
+    billing: previewBilling,
+    speechRecognizer: previewSpeechRecognizer,
     ...createPreviewAttachmentAdapters(serverUrl),
-    ...createPreviewBillingAdapters(),
     ...createPreviewExportAdapters(serverUrl),
-    ...createPreviewSpeechAdapters(),
   };
 }

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import { PanelSection, PanelSwitch } from '../../preview/PanelControls';
-import { attachmentSwitchStore } from './attachmentSwitches';
+import { attachmentSwitchStore } from './attachmentSwitchStore';
 
 export function AttachmentControls() {
   const { isCameraDenied, isCameraBroken, isDiskFull } = useStore(attachmentSwitchStore);

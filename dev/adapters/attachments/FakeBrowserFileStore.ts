@@ -4,12 +4,12 @@ import type {
   FileStore,
 } from '@mastrino/mobile/src/adapters/attachments/fileStore';
 import { openDB, type IDBPDatabase } from 'idb';
-import { attachmentSwitchStore } from './attachmentSwitches';
+import { attachmentSwitchStore } from './attachmentSwitchStore';
 import { listChildNames, listSubtreePaths } from './flatPaths';
 
 type Schema = { files: { key: string; value: { path: string; blob: Blob } } };
 
-function assertFreeSpace(): void {
+function checkFreeSpace(): void {
   if (attachmentSwitchStore.getState().isDiskFull) throw new Error('No space left on device');
 }
 
@@ -82,7 +82,7 @@ export class FakeBrowserFileStore implements FileStore {
   }
 
   private async writeBlob(path: string, blob: Blob): Promise<void> {
-    assertFreeSpace();
+    checkFreeSpace();
     await (await this.database).put('files', { path, blob });
     this.registerFile(path, blob);
   }

@@ -1,5 +1,5 @@
 import type { FilePicker, PickedFile } from '@mastrino/mobile/src/adapters/attachments/filePicker';
-import type { InMemoryDisk } from './InMemoryFileStore';
+import type { InMemoryDisk } from './InMemoryDisk';
 
 export class FakeFilePicker implements FilePicker {
   /** The content of each file that the user picks, by name. */

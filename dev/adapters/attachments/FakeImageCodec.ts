@@ -4,7 +4,7 @@ import type {
   Size,
 } from '@mastrino/mobile/src/adapters/attachments/imageCodec';
 import { END_MARKERS } from '@mastrino/mobile/src/services/attachments/fileTypes';
-import type { InMemoryDisk } from './InMemoryFileStore';
+import type { InMemoryDisk } from './InMemoryDisk';
 
 /** A fake image is its size as JSON, followed by the end marker of a JPEG. */
 export function createFakeImage(size: Size): Uint8Array {

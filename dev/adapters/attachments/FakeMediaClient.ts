@@ -3,13 +3,13 @@ import type {
   MediaClient,
   MediaRequest,
 } from '@mastrino/mobile/src/adapters/attachments/mediaClient';
-import type { InMemoryDisk } from './InMemoryFileStore';
+import type { InMemoryDisk } from './InMemoryDisk';
 
 /** Keeps uploaded files in a map. A file's `remoteKey` is its attachment's id. */
 export class FakeMediaClient implements MediaClient {
   readonly remoteFiles = new Map<string, Uint8Array>();
   readonly requests: MediaRequest[] = [];
-  /** `hang` answers nothing until the request is aborted. */
+  /** `hang` sends no response until the request is aborted. */
   behaviour: 'succeed' | 'refuse' | 'disconnect' | 'hang' = 'succeed';
 
   constructor(

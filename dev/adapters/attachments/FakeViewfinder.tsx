@@ -1,8 +1,8 @@
 import type { ViewfinderProps } from '@mastrino/mobile/src/adapters/attachments/camera';
 import { useState } from 'react';
-import { attachmentSwitchStore } from './attachmentSwitches';
+import { attachmentSwitchStore } from './attachmentSwitchStore';
 import { drawDeliveryNote, drawSockets, drawSwitchboard } from './drawings';
-import { useFakeViewfinder } from './fakeCamera';
+import { useFakeViewfinder } from './useFakeViewfinder';
 
 const SENSOR_SIZE = { width: 2400, height: 3200 };
 

@@ -2,7 +2,8 @@ import { createFakeCamera } from './fakeCamera';
 import { FakeFilePicker } from './FakeFilePicker';
 import { FakeImageCodec } from './FakeImageCodec';
 import { FakeMediaClient } from './FakeMediaClient';
-import { InMemoryDisk, InMemoryFileStore } from './InMemoryFileStore';
+import { InMemoryDisk } from './InMemoryDisk';
+import { InMemoryFileStore } from './InMemoryFileStore';
 
 export function createFakeAttachmentAdapters(disk = new InMemoryDisk()) {
   const cacheFiles = new InMemoryFileStore(disk, 'file:///cache');

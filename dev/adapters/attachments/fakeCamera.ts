@@ -1,18 +1,8 @@
 import type { Camera, ViewfinderProps } from '@mastrino/mobile/src/adapters/attachments/camera';
-import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import { useEffect } from 'react';
 import { createFakeImage } from './FakeImageCodec';
-import type { InMemoryDisk } from './InMemoryFileStore';
-
-/** Makes a stand-in viewfinder start once, like a camera, and answer `takePicture`. */
-export function useFakeViewfinder(
-  ref: ViewfinderProps['ref'],
-  onStart: () => void,
-  takePicture: () => Promise<string>,
-): void {
-  const reportStart = useEffectEvent(onStart);
-  useEffect(() => reportStart(), []);
-  useImperativeHandle(ref, () => ({ takePicture }));
-}
+import type { InMemoryDisk } from './InMemoryDisk';
+import { useFakeViewfinder } from './useFakeViewfinder';
 
 export function createFakeCamera(disk: InMemoryDisk) {
   function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps): null {

@@ -5,11 +5,11 @@ import type { FileStore } from '@mastrino/mobile/src/adapters/attachments/fileSt
 import { systemImageCodec } from '@mastrino/mobile/src/adapters/attachments/imageCodec';
 import type { MediaClient } from '@mastrino/mobile/src/adapters/attachments/mediaClient';
 import axios from 'axios';
-import { attachmentSwitchStore } from './attachmentSwitches';
+import { attachmentSwitchStore } from './attachmentSwitchStore';
 import { FakeBrowserFileStore, fetchBlob } from './FakeBrowserFileStore';
 import { FakeViewfinder } from './FakeViewfinder';
 
-const fakeCamera: Camera = {
+const fakeBrowserCamera: Camera = {
   requestPermission: () => Promise.resolve(!attachmentSwitchStore.getState().isCameraDenied),
   openSettings() {
     const isAllowed = confirm('Stand-in for the system settings: let Mastrino use the camera?');
@@ -33,7 +33,7 @@ function openFileChooser(accept: string): Promise<PickedFile[]> {
   });
 }
 
-function createBrowserMediaClient(serverUrl: string, cacheFiles: FileStore): MediaClient {
+function createFakeBrowserMediaClient(serverUrl: string, cacheFiles: FileStore): MediaClient {
   const http = axios.create({ baseURL: serverUrl });
   return {
     async uploadFile({ path, ...config }, fileUri) {
@@ -64,13 +64,13 @@ export function createPreviewAttachmentAdapters(serverUrl: string): AttachmentAd
   return {
     documentFiles: new FakeBrowserFileStore('document-files'),
     cacheFiles,
-    camera: fakeCamera,
+    camera: fakeBrowserCamera,
     filePicker: {
       pickImages: () => openFileChooser('image/*'),
       pickDocuments: () => openFileChooser('application/pdf,image/*'),
     },
     imageCodec: systemImageCodec,
-    mediaClient: createBrowserMediaClient(serverUrl, cacheFiles),
+    mediaClient: createFakeBrowserMediaClient(serverUrl, cacheFiles),
     documentViewer: { openPdf: openPdfInTab },
   };
 }

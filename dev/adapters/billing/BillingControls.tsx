@@ -11,7 +11,7 @@ import {
   PanelText,
 } from '../../preview/PanelControls';
 import { OWNERSHIP_STATES, PURCHASE_OUTCOMES } from './FakeBilling';
-import { previewBilling } from './previewAdapters';
+import { previewBilling } from './previewBilling';
 import { setTrialTimeLeft } from './setTrialTimeLeft';
 
 function TrialControls() {

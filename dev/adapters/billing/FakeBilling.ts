@@ -20,7 +20,7 @@ export const INITIAL_BILLING_STATE: FakeBillingState = {
 /** Stands in for the App Store and Google Play, and responds from `store`. */
 export class FakeBilling implements Billing {
   /** Awaited before each response. Replace it to delay or fail the store. */
-  beforeResponse = () => Promise.resolve();
+  onRequest = () => Promise.resolve();
 
   constructor(
     readonly store: StoreApi<FakeBillingState> = createStore(() => INITIAL_BILLING_STATE),
@@ -69,7 +69,7 @@ export class FakeBilling implements Billing {
   }
 
   private async readState(): Promise<FakeBillingState> {
-    await this.beforeResponse();
+    await this.onRequest();
     const state = this.store.getState();
     if (state.isUnreachable) throw new Error('The fake store is unreachable');
     return state;

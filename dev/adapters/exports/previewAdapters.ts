@@ -12,7 +12,7 @@ async function fetchBase64(uri: string): Promise<string> {
 }
 
 /** A page cannot print itself to a file, so the dev server does it with Chromium. */
-function createFakePdfPrinter(serverUrl: string): PdfPrinter {
+function createFakeBrowserPdfPrinter(serverUrl: string): PdfPrinter {
   return {
     loadStyles: async () => (await loadFontFaceRules(fetchBase64)) + PAGE_MARGIN_RULE,
 
@@ -27,5 +27,8 @@ function createFakePdfPrinter(serverUrl: string): PdfPrinter {
 }
 
 export function createPreviewExportAdapters(serverUrl: string): ExportAdapters {
-  return { pdfPrinter: createFakePdfPrinter(serverUrl), shareSheet: { shareFile: openShareSheet } };
+  return {
+    pdfPrinter: createFakeBrowserPdfPrinter(serverUrl),
+    shareSheet: { shareFile: openShareSheet },
+  };
 }

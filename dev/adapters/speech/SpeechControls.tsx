@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { PanelChoice, PanelSection } from '../../preview/PanelControls';
 import { SPEECH_MODES } from './FakeSpeechRecognizer';
-import { previewSpeechRecognizer } from './previewAdapters';
+import { previewSpeechRecognizer } from './previewSpeechRecognizer';
 
 export function SpeechControls() {
   const { store } = previewSpeechRecognizer;

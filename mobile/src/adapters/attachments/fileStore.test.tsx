@@ -1,7 +1,5 @@
-import {
-  InMemoryDisk,
-  InMemoryFileStore,
-} from '@mastrino/dev/adapters/attachments/InMemoryFileStore';
+import { InMemoryDisk } from '@mastrino/dev/adapters/attachments/InMemoryDisk';
+import { InMemoryFileStore } from '@mastrino/dev/adapters/attachments/InMemoryFileStore';
 import { Paths } from 'expo-file-system';
 import { createFileStore, type FileStore } from './fileStore';
 

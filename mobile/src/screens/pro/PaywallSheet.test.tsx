@@ -73,9 +73,9 @@ describe('the paywall', () => {
 
   it('starts one store request at a time', async () => {
     const billing = await openPaywall();
-    billing.beforeResponse = jest.fn(() => new Promise(() => {}));
+    billing.onRequest = jest.fn(() => new Promise(() => {}));
     await pressElements(UNLOCK_BUTTON, UNLOCK_BUTTON, 'Restore purchase');
-    expect(billing.beforeResponse).toHaveBeenCalledTimes(1);
+    expect(billing.onRequest).toHaveBeenCalledTimes(1);
   });
 
   it('runs the action after a restore', async () => {
@@ -92,7 +92,7 @@ describe('the paywall', () => {
 
   it('stops waiting for the price after 15 s', async () => {
     const { adapters } = await renderWithStore();
-    adapters.billing.beforeResponse = () => new Promise(() => {});
+    adapters.billing.onRequest = () => new Promise(() => {});
     await pressElements(LOCKED_ACTION);
     expect(screen.getByLabelText('Getting the price…')).toBeDisabled();
     await advanceTime(15_000);

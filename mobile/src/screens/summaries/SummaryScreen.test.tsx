@@ -89,7 +89,7 @@ describe('sharing an open summary', () => {
 
   it('leaves it open, and says why, if a sync changes it meanwhile', async () => {
     const { shareSheet, pullRecords } = await openSummary();
-    shareSheet.whileOpen = () => pullRecords(SHORTER_HOURS);
+    shareSheet.onOpen = () => pullRecords(SHORTER_HOURS);
     await sharePdf();
     expect(screen.getByText(/changed while you were sharing it/)).toBeOnTheScreen();
     expectSummary('Open', '€80.00');

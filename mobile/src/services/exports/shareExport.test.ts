@@ -172,7 +172,7 @@ describe('failures', () => {
 
   it('reports a share sheet that fails', async () => {
     const { task, shareSheet } = setUpTask();
-    shareSheet.whileOpen = () => Promise.reject(new Error('activityError'));
+    shareSheet.onOpen = () => Promise.reject(new Error('activityError'));
 
     await expect(shareClientExport(task, SNAPSHOT, 'pdf')).rejects.toThrow('exports.shareFailed');
   });

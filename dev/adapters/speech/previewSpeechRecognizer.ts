@@ -1,9 +1,4 @@
-import type { SpeechAdapters } from '@mastrino/mobile/src/adapters/speech';
 import { FakeSpeechRecognizer } from './FakeSpeechRecognizer';
 
 /** The browser's own recognition is a hosted service, so the preview doesn't use it. */
 export const previewSpeechRecognizer = new FakeSpeechRecognizer();
-
-export function createPreviewSpeechAdapters(): SpeechAdapters {
-  return { speechRecognizer: previewSpeechRecognizer };
-}

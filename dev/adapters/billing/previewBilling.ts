@@ -1,4 +1,3 @@
-import type { BillingAdapters } from '@mastrino/mobile/src/adapters/billing';
 import { openKeyValueStorage } from '@mastrino/mobile/src/adapters/keyValueStorage';
 import { delay } from 'es-toolkit/promise';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -24,14 +23,10 @@ const hydration = store.persist.rehydrate();
 /** Keeps its state across restarts, and follows the panel's network switches. */
 export const previewBilling = new FakeBilling(store);
 
-previewBilling.beforeResponse = async () => {
+previewBilling.onRequest = async () => {
   await hydration;
   const { delayMs, isOffline } = switchStore.getState();
   await delay(delayMs);
   // `navigator.onLine` is undefined on a phone.
   if (isOffline || navigator.onLine === false) throw new Error('The fake store has no network');
 };
-
-export function createPreviewBillingAdapters(): BillingAdapters {
-  return { billing: previewBilling };
-}
