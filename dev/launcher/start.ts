@@ -6,7 +6,7 @@ import { createDemoRecords } from '../demo/demoRecords';
 import { createSeededAccount } from '../demo/seedAccounts';
 import { DEMO_LOGIN, TEST_LOGINS } from '../demo/testLogins';
 import { startDevServer, type DevServer } from '../server';
-import { createPreviewRouters } from './previewRouters';
+import { createPdfRouter } from './pdfRouter';
 
 const DEV_DIRECTORY = join(__dirname, '..');
 const { DATABASE_URL, DEV_HOST, PORT = '4000', PREVIEW_PORT = '8081' } = process.env;
@@ -47,7 +47,7 @@ async function startDevelopment(): Promise<void> {
     host: DEV_HOST,
     databaseUrl: DATABASE_URL,
     mediaDirectory: DATABASE_URL && join(DEV_DIRECTORY, 'media'),
-    routers: createPreviewRouters(),
+    routers: [createPdfRouter()],
   });
   await createMissingTestAccounts(server);
 

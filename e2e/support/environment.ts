@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { Credentials, RecordChange, SessionResponse } from '@mastrino/core';
 import { createSeededAccount } from '@mastrino/dev/demo/seedAccounts';
 import { launchChromium } from '@mastrino/dev/launcher/launchChromium';
-import { createPreviewRouters } from '@mastrino/dev/launcher/previewRouters';
+import { createPdfRouter } from '@mastrino/dev/launcher/pdfRouter';
 import { startDevServer } from '@mastrino/dev/server';
 import { createTestDatabase } from '@mastrino/server/testing';
 import express, { Router } from 'express';
@@ -31,7 +31,7 @@ export async function startEnvironment() {
   });
   const server = await startDevServer({
     databaseUrl: database.url,
-    routers: [...createPreviewRouters(), createStaticPreviewRouter()],
+    routers: [createPdfRouter(), createStaticPreviewRouter()],
   });
 
   async function createAccount(

@@ -2,8 +2,11 @@ import express, { Router } from 'express';
 import { launchChromium } from './launchChromium';
 import { renderPdf } from './renderPdf';
 
-/** Requires text/html, which a page on another origin cannot send without passing the CORS check. */
-function createPdfRouter(): Router {
+/**
+ * Prints for the browser preview. Requires text/html, which a page on another origin cannot send
+ * without passing the CORS check.
+ */
+export function createPdfRouter(): Router {
   const parseMarkup = express.text({ type: 'text/html', limit: '100mb' });
   return Router().post('/preview/pdf', parseMarkup, async (request, response) => {
     const markup: unknown = request.body;
@@ -12,9 +15,4 @@ function createPdfRouter(): Router {
     const pdf = await renderPdf(browser, markup).finally(() => browser.close());
     return response.type('pdf').send(pdf);
   });
-}
-
-/** Routes that the browser's stand-ins call. */
-export function createPreviewRouters(): Router[] {
-  return [createPdfRouter()];
 }
