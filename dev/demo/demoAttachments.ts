@@ -1,5 +1,4 @@
 import type { Attachment } from '@mastrino/core';
-import axios from 'axios';
 import type { Page } from 'playwright-core';
 import {
   drawDeliveryNote,
@@ -9,7 +8,7 @@ import {
   drawSwitchboard,
 } from '../adapters/attachments/drawings';
 import { launchChromium } from '../launcher/launchChromium';
-import { pushRecords } from './seedAccounts';
+import { uploadAttachment } from './seedAccounts';
 
 const DEMO_FILES = [
   { jobId: 'job-0-0', kind: 'photo', fileName: 'New sockets.jpg', draw: drawSockets },
@@ -24,17 +23,6 @@ async function renderFile(page: Page, svg: string, kind: Attachment['kind']) {
   return kind === 'document'
     ? { mime: 'application/pdf', content: await page.pdf({ format: 'A4' }) }
     : { mime: 'image/jpeg', content: await page.screenshot({ type: 'jpeg' }) };
-}
-
-export async function uploadAttachment(
-  serverUrl: string,
-  token: string,
-  { record, content }: { record: Attachment; content: Buffer },
-): Promise<void> {
-  await pushRecords(serverUrl, token, [{ entity: 'attachment', record }]);
-  await axios.put(`${serverUrl}/media/${record.id}`, content, {
-    headers: { Authorization: `Bearer ${token}`, 'Content-Type': record.mime },
-  });
 }
 
 /** Adds files to the jobs of `createDemoRecords`, as another device would. Chromium renders them. */

@@ -1,10 +1,12 @@
 import {
   MAX_OPS_PER_PUSH,
+  type Attachment,
   type Credentials,
   type RecordChange,
   type SessionResponse,
 } from '@mastrino/core';
 import { createApiClient } from '@mastrino/mobile/src/services/api/apiClient';
+import axios from 'axios';
 import { chunk } from 'es-toolkit/array';
 
 /** Stores `changes` in an account, as another device would. */
@@ -20,6 +22,17 @@ export async function pushRecords(
     if (rejectedOps.length > 0)
       throw new Error(`The server rejected ${JSON.stringify(rejectedOps)}`);
   }
+}
+
+export async function uploadAttachment(
+  serverUrl: string,
+  token: string,
+  { record, content }: { record: Attachment; content: Buffer },
+): Promise<void> {
+  await pushRecords(serverUrl, token, [{ entity: 'attachment', record }]);
+  await axios.put(`${serverUrl}/media/${record.id}`, content, {
+    headers: { Authorization: `Bearer ${token}`, 'Content-Type': record.mime },
+  });
 }
 
 export async function createSeededAccount(

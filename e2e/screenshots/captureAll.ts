@@ -4,10 +4,9 @@ import { basename, join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { createDemoRecords } from '@mastrino/dev/demo/demoRecords';
 import { OUTPUT_DIRECTORY, startEnvironment, type Environment } from '../support/environment';
-import type { PhoneOptions } from '../support/Phone';
+import { SMALL_VIEWPORT, type PhoneOptions } from '../support/Phone';
 import type { TourContext } from './tour';
 
-const SMALL_VIEWPORT = { width: 360, height: 640 };
 const VARIANTS: Record<string, PhoneOptions> = {
   'en-light': { language: 'en', colorScheme: 'light' },
   'it-dark': { language: 'it', colorScheme: 'dark' },
@@ -60,7 +59,7 @@ async function captureTour(
   await phone.page.context().close();
 }
 
-async function captureAll(): Promise<void> {
+async function captureScreenshots(): Promise<void> {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
     options: { variant: { type: 'string', multiple: true } },
@@ -80,4 +79,4 @@ async function captureAll(): Promise<void> {
   console.log(`Screenshots are in ${SCREENSHOT_DIRECTORY}`);
 }
 
-void captureAll();
+void captureScreenshots();

@@ -8,6 +8,8 @@ import type { Browser, Locator, Page } from 'playwright-core';
 const IGNORED_CONSOLE_MESSAGE =
   /^(Failed to load resource|Animated: `useNativeDriver`|could not find scrollable ref)/;
 
+export const SMALL_VIEWPORT = { width: 360, height: 640 };
+
 export interface PhoneOptions {
   language?: Language;
   colorScheme?: 'light' | 'dark';
@@ -64,6 +66,11 @@ export class Phone {
   /** Taps each element in turn. */
   async tapElements(...texts: (string | RegExp)[]): Promise<void> {
     for (const text of texts) await this.findElement(text).click();
+  }
+
+  /** Opens the preview's panel, taps each control in turn, and closes it. */
+  tapPanelControls(...labels: string[]): Promise<void> {
+    return this.tapElements('Preview panel', ...labels, 'Preview panel');
   }
 
   async fillFields(textByLabel: Record<string, string>): Promise<void> {

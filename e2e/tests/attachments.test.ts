@@ -50,7 +50,7 @@ async function hashPdfOnNewPhone(account: TestAccount): Promise<string> {
 }
 
 /** Forwards half of the upload to the test's server, and then drops both connections. */
-async function cutUploadHalfway(route: Route): Promise<void> {
+async function interruptUpload(route: Route): Promise<void> {
   const { authorization } = await route.request().allHeaders();
   const request = sendHttpRequest(route.request().url(), {
     method: 'PUT',
@@ -75,10 +75,10 @@ function countStoredFiles(phone: Phone): Promise<number> {
   return phone.page.evaluate(
     () =>
       new Promise<number>((resolve) => {
-        const opening = indexedDB.open('document-files');
-        opening.onsuccess = () => {
-          const counting = opening.result.transaction('files').objectStore('files').count();
-          counting.onsuccess = () => resolve(counting.result);
+        const openRequest = indexedDB.open('document-files');
+        openRequest.onsuccess = () => {
+          const countRequest = openRequest.result.transaction('files').objectStore('files').count();
+          countRequest.onsuccess = () => resolve(countRequest.result);
         };
       }),
   );
@@ -121,12 +121,12 @@ it('opens a file on a second device byte for byte as it was uploaded', async () 
   expect(await hashPdfOnNewPhone(account)).toBe(PDF_SHA256);
 });
 
-it('completes an upload that was cut off halfway', async () => {
+it('completes an upload that was interrupted halfway', async () => {
   const { account, phone } = await signInWithJob();
-  const cutUpload = jest.fn(cutUploadHalfway);
-  await phone.page.route('**/media/*', cutUpload, { times: 1 });
+  const handleUpload = jest.fn(interruptUpload);
+  await phone.page.route('**/media/*', handleUpload, { times: 1 });
   await uploadPdf(phone);
-  expect(cutUpload).toHaveBeenCalledTimes(1);
+  expect(handleUpload).toHaveBeenCalledTimes(1);
   expect(await hashPdfOnNewPhone(account)).toBe(PDF_SHA256);
 });
 

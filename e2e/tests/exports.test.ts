@@ -13,11 +13,11 @@ import {
   drawSockets,
   drawSwitchboard,
 } from '@mastrino/dev/adapters/attachments/drawings';
+import { uploadAttachment } from '@mastrino/dev/demo/seedAccounts';
 import { listChanges, type RecordsByEntity } from '@mastrino/mobile/src/testing/testDatabase';
 import { OUTPUT_DIRECTORY } from '../support/environment';
 import { readPdf, readPdfPages, readWorkbook, readZip } from '../support/fileReaders';
 import type { PhoneOptions } from '../support/Phone';
-import { tapPanelControls } from '../support/proSteps';
 import { setUpEnvironment } from '../support/setUpEnvironment';
 import { completeShare } from '../support/shareSteps';
 
@@ -42,27 +42,25 @@ async function renderPhoto(svg: string): Promise<Buffer> {
 }
 
 /** The photos, each named image.jpg, belong to the first job and are only in the cloud. */
-async function openPhoneWith(
+async function openPhoneWithRecords(
   records: RecordsByEntity,
   photos: Buffer[] = [],
   options?: PhoneOptions,
 ) {
-  const attachment = photos.map((photo, index) =>
-    buildAttachment({ id: `photo-${index}`, fileName: 'image.jpg', sizeBytes: photo.length }),
-  );
-  const account = await environment.createAccount(listChanges({ ...records, attachment }));
-  for (const [index, photo] of photos.entries()) {
-    await fetch(`${environment.server.url}/media/photo-${index}`, {
-      method: 'PUT',
-      headers: { Authorization: `Bearer ${account.token}`, 'Content-Type': 'image/jpeg' },
-      body: photo,
+  const account = await environment.createAccount(listChanges(records));
+  for (const [index, content] of photos.entries()) {
+    const record = buildAttachment({
+      id: `photo-${index}`,
+      fileName: 'image.jpg',
+      sizeBytes: content.length,
     });
+    await uploadAttachment(environment.server.url, account.token, { record, content });
   }
   return environment.openPhone(account, options);
 }
 
 async function exportOctober(records: RecordsByEntity, photos?: Buffer[]) {
-  const phone = await openPhoneWith(records, photos);
+  const phone = await openPhoneWithRecords(records, photos);
   await phone.page.goto(`${environment.server.url}/monthly-export?month=2026-10`);
   await phone.tapElements('Export ZIP');
   const file = await completeShare(phone);
@@ -112,7 +110,7 @@ it('acceptance check 10: the monthly ZIP has a PDF, a workbook and attachments f
   }
 });
 
-it('gives clients with awkward or equal names a directory each', async () => {
+it('gives clients with unsafe or duplicate names a directory each', async () => {
   const names = ['Rossi c/o Bianchi', "Bar Liberta'", '..', 'Mario Rossi', 'Mario Rossi'];
   const clients = names.map((name, index) => buildClient({ id: `client-${index}`, name }));
   const jobs = clients.map(({ id }) => buildJob({ id: `job-${id}`, clientId: id, date: DATE }));
@@ -132,8 +130,8 @@ it('gives clients with awkward or equal names a directory each', async () => {
 });
 
 it('with no network, names the attachment it cannot download and marks the package', async () => {
-  const phone = await openPhoneWith(RECORDS, [await renderPhoto(drawSockets())]);
-  await tapPanelControls(phone, 'No network');
+  const phone = await openPhoneWithRecords(RECORDS, [await renderPhoto(drawSockets())]);
+  await phone.tapPanelControls('No network');
 
   await phone.tapElements('Clients', 'Bar Centrale', 'Export client');
   await phone.expectVisible(/^Connect to the internet to download:\s+• image\.jpg/);
@@ -144,7 +142,7 @@ it('with no network, names the attachment it cannot download and marks the packa
 });
 
 it("shares a client's PDF alone, on A4", async () => {
-  const phone = await openPhoneWith(RECORDS);
+  const phone = await openPhoneWithRecords(RECORDS);
 
   await phone.tapElements('Clients', 'Bar Centrale', 'Choose months', 'PDF only');
 
@@ -159,7 +157,7 @@ it("shares a client's PDF alone, on A4", async () => {
 it.each(['America/Los_Angeles', 'Pacific/Kiritimati'])(
   'keeps a job on 1 October in a workbook made in %s',
   async (timezoneId) => {
-    const phone = await openPhoneWith(RECORDS, [], { timezoneId });
+    const phone = await openPhoneWithRecords(RECORDS, [], { timezoneId });
 
     await phone.tapElements('Clients', 'Bar Centrale', 'Choose months', 'Excel only');
 

@@ -1,6 +1,6 @@
 import { buildClient, buildJob, buildLabourEntry } from '@mastrino/core/testing';
 import { readPdfPages, readZip } from '../support/fileReaders';
-import { expireTrial, tapPanelControls, tapUnlockPro } from '../support/proSteps';
+import { expireTrial, tapUnlockPro } from '../support/proSteps';
 import { setUpEnvironment } from '../support/setUpEnvironment';
 import { completeShare } from '../support/shareSteps';
 
@@ -37,12 +37,12 @@ it('does not restart the trial on a fresh install', async () => {
   await newPhone.expectVisible('Trial ended');
 });
 
-it('keeps pro across a restart while the store is unreachable', async () => {
+it('keeps Pro across a restart while the store is unreachable', async () => {
   const { phone } = await openExpiredAccount();
   await phone.tapElements('Trial ended');
   await tapUnlockPro(phone);
   await phone.waitForSheetToClose();
-  await tapPanelControls(phone, 'Store unreachable');
+  await phone.tapPanelControls('Store unreachable');
   await phone.restartApp();
   await phone.tapElements('Settings', 'Restore purchase');
   await phone.expectVisible(/^The store cannot be reached/);
@@ -52,17 +52,23 @@ it('keeps pro across a restart while the store is unreachable', async () => {
 it("runs the waiting action when the preview's panel settles a pending purchase", async () => {
   const { phone } = await openExpiredAccount();
   await phone.tapElements('Monthly export');
-  await tapPanelControls(phone, 'pending');
+  await phone.tapPanelControls('pending');
   await tapUnlockPro(phone);
   await phone.expectVisible(/^Your payment is pending/);
-  await tapPanelControls(phone, 'Settle the pending purchase');
+  await phone.tapPanelControls('Settle the pending purchase');
   await phone.expectVisible('Export ZIP');
 });
 
-it("follows a refund and a restart of the trial from the preview's panel", async () => {
+it("locks Pro again when the preview's panel refunds it", async () => {
   const { phone } = await openExpiredAccount();
-  await tapPanelControls(phone, 'owned');
+  await phone.tapPanelControls('owned');
   await phone.expectVisible('Pro');
-  await tapPanelControls(phone, 'Refund the purchase', 'Restart the trial');
+  await phone.tapPanelControls('Refund the purchase');
+  await phone.expectVisible('Trial ended');
+});
+
+it("restarts the trial from the preview's panel", async () => {
+  const { phone } = await openExpiredAccount();
+  await phone.tapPanelControls('Restart the trial');
   await phone.expectVisible('Trial · 14 days');
 });

@@ -36,7 +36,7 @@ it('acceptance check 8: a completed share moves the summary and its jobs to the 
   const phone = await createSummary();
   await phone.tapElements('Share PDF');
   const { bytes } = await completeShare(phone);
-  expect((await readPdfPages(bytes)).join()).toContain('€120.00');
+  expect(readPdfPages(bytes).join()).toContain('€120.00');
   await phone.expectVisible('The summary and its jobs are now in the Archive');
 
   await phone.tapElements('Back', 'Open the Archive');
@@ -59,7 +59,7 @@ it('acceptance check 9: a job reopened from the Archive updates its open summary
   await phone.expectVisible('Fri · 1 h 30 min · Archived');
 });
 
-it('keeps its scroll position when a job is deleted on a second phone', async () => {
+it("keeps a summary's scroll position when a job is deleted on a second phone", async () => {
   const account = await environment.createAccount(listChanges(buildSummaryRecords(40)));
   const phone = await environment.openPhone(account);
   await phone.tapElements('Summaries', 'Bar Centrale');

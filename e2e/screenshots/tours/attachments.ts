@@ -1,9 +1,8 @@
 import { LIMITS } from '@mastrino/core';
 import { buildAttachment, buildClient, buildJob } from '@mastrino/core/testing';
-import { addDemoAttachments, uploadAttachment } from '@mastrino/dev/demo/demoAttachments';
-import { pushRecords } from '@mastrino/dev/demo/seedAccounts';
+import { addDemoAttachments } from '@mastrino/dev/demo/demoAttachments';
+import { pushRecords, uploadAttachment } from '@mastrino/dev/demo/seedAccounts';
 import { pickFiles, takePicture } from '../../support/attachmentSteps';
-import { tapPanelControls } from '../../support/proSteps';
 import type { TourContext } from '../tour';
 
 const PDF = Buffer.from('%PDF-1.7');
@@ -23,7 +22,7 @@ async function addArchivedJob(serverUrl: string, token: string): Promise<void> {
 
 async function captureViewer({ phone, t, server, captureScreen }: TourContext): Promise<void> {
   await phone.tapElements('Counter sockets');
-  await revealSection({ phone, t });
+  await scrollToSection({ phone, t });
   await captureScreen('not-downloaded');
   await phone.setAirplaneMode(true);
   await phone.tapElements(/^New sockets\.jpg,/);
@@ -71,15 +70,15 @@ async function captureAdding({ phone, t, captureScreen }: TourContext): Promise<
   await phone.tapElements(t('common.back'));
   await takePicture(phone);
 
-  await tapPanelControls(phone, 'Camera fails to start');
+  await phone.tapPanelControls('Camera fails to start');
   await phone.tapElements(t('attachments.sourceAction.photo'));
   await phone.expectVisible(t('attachments.camera.unavailable'));
   await captureScreen('camera-failed');
   await phone.tapElements(t('common.back'));
 
-  await tapPanelControls(phone, 'Camera permission denied');
+  await phone.tapPanelControls('Camera permission denied');
   await phone.tapElements(t('attachments.sourceAction.photo'));
-  await revealSection({ phone, t });
+  await scrollToSection({ phone, t });
   await captureScreen('camera-denied');
   await pickFiles(phone, {
     'Boiler manual.pdf': Buffer.alloc(LIMITS.attachmentBytes + 1, PDF),
@@ -94,7 +93,7 @@ async function captureUploading({ phone, t, captureScreen }: TourContext): Promi
   await page.route('**/media/*', (route) => route.fulfill({ status: 503 }));
   await page.clock.install();
   await phone.tapElements(t('common.save'), 'Counter sockets');
-  await revealSection({ phone, t });
+  await scrollToSection({ phone, t });
   await captureScreen('upload-pending');
   const retryButton = phone.findElement(t('common.retry'));
   for (let step = 0; step < 50 && !(await retryButton.isVisible()); step++) {
@@ -137,11 +136,11 @@ async function captureArchivedJob(
   await phone.expectVisible(t('attachments.unavailable.sessionExpired'));
   await captureScreen('viewer-session-expired');
   await phone.tapElements(t('common.back'));
-  await revealSection({ phone, t });
+  await scrollToSection({ phone, t });
   await captureScreen('archived');
 }
 
-function revealSection({ phone, t }: Pick<TourContext, 'phone' | 't'>): Promise<void> {
+function scrollToSection({ phone, t }: Pick<TourContext, 'phone' | 't'>): Promise<void> {
   return phone.findElement(t('attachments.title')).evaluate((title) => title.scrollIntoView());
 }
 

@@ -33,9 +33,9 @@ export async function runTour({
   await phone.expectVisible(t('exports.exportWithout'));
   await captureScreen('missing-attachments');
   await phone.tapElements(t('exports.exportWithout'));
-  const heldRequest = await printRequest;
+  const interceptedRequest = await printRequest;
   await captureScreen('progress');
-  await heldRequest.abort();
+  await interceptedRequest.abort();
   await phone.page.unroute(PDF_ROUTE);
   await phone.expectVisible(t('exports.writeFailed'));
   await captureScreen('error');

@@ -1,4 +1,4 @@
-import { expireTrial, tapPanelControls, tapUnlockPro } from '../../support/proSteps';
+import { expireTrial, tapUnlockPro } from '../../support/proSteps';
 import type { TourContext } from '../tour';
 
 /** Two digits give the sync badge the width that the header must still hold. */
@@ -24,19 +24,19 @@ async function captureBadges({ phone, t, captureScreen }: TourContext): Promise<
 }
 
 async function capturePaywall({ phone, t, captureScreen }: TourContext): Promise<void> {
-  await tapPanelControls(phone, 'Store unreachable', 'Delay by 3 s');
+  await phone.tapPanelControls('Store unreachable', 'Delay by 3 s');
   await phone.tapElements(t('home.monthlyExport'));
   await captureScreen('price-loading');
   await phone.expectVisible(t('pro.storeUnreachable'));
   await captureScreen('price-unavailable');
-  await tapPanelControls(phone, 'Store unreachable', 'Delay by 3 s', 'failed');
+  await phone.tapPanelControls('Store unreachable', 'Delay by 3 s', 'failed');
   await phone.tapElements(t('common.tryAgain'));
   await captureScreen('paywall');
   await tapUnlockPro(phone);
   await captureScreen('purchase-failed');
   await phone.tapElements(t('pro.restore'));
   await captureScreen('nothing-to-restore');
-  await tapPanelControls(phone, 'pending');
+  await phone.tapPanelControls('pending');
   await tapUnlockPro(phone);
   await captureScreen('purchase-pending');
   await phone.tapElements(t('common.close'));
@@ -53,7 +53,7 @@ export async function runTour(context: TourContext): Promise<void> {
 
   await phone.tapElements(t('settings.title'));
   await captureScreen('settings-pending');
-  await tapPanelControls(phone, 'Settle the pending purchase');
+  await phone.tapPanelControls('Settle the pending purchase');
   await captureScreen('settings-unlocked');
   await phone.restartApp();
   await phone.expectVisible(t('pro.badge.pro'));

@@ -1,8 +1,7 @@
+import type { Summary } from '@mastrino/core';
 import { buildSummary } from '@mastrino/core/testing';
 import { pushRecords } from '@mastrino/dev/demo/seedAccounts';
 import { getCurrentMonth } from '@mastrino/mobile/src/utils/calendar';
-import type { Summary } from '@mastrino/core';
-import { tapPanelControls } from '../../support/proSteps';
 import { completeShare } from '../../support/shareSteps';
 import type { TourContext } from '../tour';
 
@@ -51,7 +50,7 @@ async function captureSecondShare({ phone, t, captureScreen }: TourContext): Pro
 export async function runTour(context: TourContext): Promise<void> {
   const { phone, t, server, signIn, captureScreen } = context;
   const { token } = await signIn();
-  await tapPanelControls(phone, 'Android');
+  await phone.tapPanelControls('Android');
   await captureFirstShare(context);
   await captureSecondShare(context);
 

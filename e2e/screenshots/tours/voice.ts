@@ -1,13 +1,12 @@
 import type { SpeechMode } from '@mastrino/dev/adapters/speech/FakeSpeechRecognizer';
-import { tapPanelControls } from '../../support/proSteps';
 import type { TourContext } from '../tour';
 
 export async function runTour({ phone, t, signIn, captureScreen }: TourContext): Promise<void> {
   const typeText = (text: string) => phone.fillFields({ [t('voice.textLabel')]: text });
-  const scrollTo = (text: string) => phone.findElement(text).scrollIntoViewIfNeeded();
+  const scrollToText = (text: string) => phone.findElement(text).scrollIntoViewIfNeeded();
 
   async function startListening(mode: SpeechMode) {
-    await tapPanelControls(phone, mode);
+    await phone.tapPanelControls(mode);
     await phone.tapElements(t('voice.startListening'));
   }
 
@@ -31,7 +30,7 @@ export async function runTour({ phone, t, signIn, captureScreen }: TourContext):
   await captureScreen('answered');
   await typeText('45 minuti a 50 euro, 30 ore, 3 prese a 4,50 ricarico 600, sconto 500 euro');
   await phone.tapElements(t('voice.add', { subject: '45 min' }));
-  await scrollTo(t('voice.skipped'));
+  await scrollToText(t('voice.skipped'));
   await captureScreen('flagged');
   await typeText('una caldaia a 12.500 euro');
   await captureScreen('long-total');
