@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { request as sendHttpRequest } from 'node:http';
 import { buildClient, buildJob } from '@mastrino/core/testing';
+import { getLocalDate } from '@mastrino/mobile/src/utils/calendar';
 import type { Route } from 'playwright-core';
 import { pickFiles, takePicture } from '../support/attachmentSteps';
 import type { TestAccount } from '../support/environment';
@@ -9,7 +10,7 @@ import { setUpEnvironment } from '../support/setUpEnvironment';
 
 const environment = setUpEnvironment();
 const client = buildClient();
-const job = buildJob();
+const job = buildJob({ date: getLocalDate() });
 const PDF = Buffer.concat([Buffer.from('%PDF-1.7\n'), randomBytes(3_000_000)]);
 const PDF_SHA256 = createHash('sha256').update(PDF).digest('hex');
 const PICTURE_THUMBNAIL = /^(Photo|Scan) .*\.jpg, /;

@@ -1,11 +1,11 @@
 import { buildClient, buildJob } from '@mastrino/core/testing';
 import { pushRecords } from '@mastrino/dev/demo/seedAccounts';
+import { getLocalDate } from '@mastrino/mobile/src/utils/calendar';
 import { startJobForNewClient } from '../support/jobSteps';
 import { setUpEnvironment } from '../support/setUpEnvironment';
 
 const environment = setUpEnvironment();
 const CLIENT_CHANGE = { entity: 'client', record: buildClient() } as const;
-const TODAY_UTC = new Date().toISOString().slice(0, 10);
 
 it('acceptance check 12: a second device restores clients, jobs, the price list and settings', async () => {
   const account = await environment.createAccount();
@@ -46,10 +46,10 @@ it('a job made offline goes from "Pending 1 change" to Synced when the network r
 it('keeps the work that two phones add to the same job', async () => {
   const account = await environment.createAccount([
     CLIENT_CHANGE,
-    { entity: 'job', record: buildJob({ date: TODAY_UTC }) },
+    { entity: 'job', record: buildJob({ date: getLocalDate() }) },
   ]);
-  const firstPhone = await environment.openPhone(account, { timezoneId: 'UTC' });
-  const secondPhone = await environment.openPhone(account, { timezoneId: 'UTC' });
+  const firstPhone = await environment.openPhone(account);
+  const secondPhone = await environment.openPhone(account);
   await firstPhone.tapElements('Counter sockets', '+1 h');
   await secondPhone.tapElements('Counter sockets', '+30 min');
   await secondPhone.fillFields({ Rate: '50' });
@@ -65,14 +65,14 @@ it('a pull keeps the scroll position of Home', async () => {
     buildJob({
       id: `job-${index + 10}`,
       title: `Visit ${index}`,
-      date: TODAY_UTC,
+      date: getLocalDate(),
     }),
   );
   const account = await environment.createAccount([
     CLIENT_CHANGE,
     ...jobs.map((record) => ({ entity: 'job', record }) as const),
   ]);
-  const phone = await environment.openPhone(account, { timezoneId: 'UTC' });
+  const phone = await environment.openPhone(account);
   await phone.setAirplaneMode(true);
   await phone
     .findElement('Visit 5')
