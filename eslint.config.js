@@ -6,9 +6,9 @@ const typescript = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '{mobile,server,dev}/**/testing/**'];
 
-const workspaceImports = (...workspaces) => ({
+const createWorkspacePattern = (...workspaces) => ({
   regex: `^(@mastrino/|(\\.\\./)+)(${workspaces.join('|')})(/|$)`,
-  message: 'Imports point one way: dev → mobile and server → core.',
+  message: 'mobile and server may import only core, and core no other workspace.',
 });
 const REACT_IMPORTS = {
   regex: '^(react|react-native.*|react-i18next|expo.*)$|/(screens|components|hooks)/',
@@ -29,7 +29,7 @@ const ICON_BARREL_IMPORT = {
   allowTypeImports: true,
   message: 'Import lucide-react-native/icons/<name>: the barrel adds 1.9 MB to the bundle.',
 };
-const MOBILE_IMPORTS = [workspaceImports('dev', 'e2e', 'server'), ICON_BARREL_IMPORT];
+const MOBILE_IMPORTS = [createWorkspacePattern('dev', 'e2e', 'server'), ICON_BARREL_IMPORT];
 
 function restrictImports(files, patterns) {
   return {
@@ -87,11 +87,11 @@ module.exports = defineConfig(
   restrictImports(
     ['core/src/**'],
     [
-      workspaceImports('dev', 'e2e', 'mobile', 'server'),
+      createWorkspacePattern('dev', 'e2e', 'mobile', 'server'),
       { regex: '^(node:|react|expo)', message: 'core holds no React, Node or I/O.' },
     ],
   ),
-  restrictImports(['server/**'], [workspaceImports('dev', 'e2e', 'mobile')]),
+  restrictImports(['server/**'], [createWorkspacePattern('dev', 'e2e', 'mobile')]),
   restrictImports(['mobile/**'], MOBILE_IMPORTS),
   restrictImports(['mobile/src/{services,repositories}/**'], [...MOBILE_IMPORTS, REACT_IMPORTS]),
   restrictImports(
