@@ -6,11 +6,11 @@ import { getNextCursor, type ChangePage, type SyncRepository } from './syncRepos
 const UPSERT_RECORDS = `
   WITH stored AS (
     INSERT INTO records (user_id, entity, id, sync_cursor, updated_at, deleted_at, job_id, body)
-    SELECT $1, entity, id, $2::bigint + index, updated_at, deleted_at, job_id, body
-    FROM json_to_recordset($3) AS change (
-      index integer, entity text, id text, updated_at bigint, deleted_at bigint, job_id text,
-      body json
-    )
+    SELECT $1, entity, id, $2::bigint + ordinal - 1, updated_at, deleted_at, job_id, body
+    FROM ROWS FROM (
+      unnest($3::text[], $4::text[], $5::bigint[], $6::bigint[], $7::text[]),
+      json_array_elements($8)
+    ) WITH ORDINALITY AS change (entity, id, updated_at, deleted_at, job_id, body, ordinal)
     ON CONFLICT (user_id, entity, id) DO UPDATE
     SET sync_cursor = excluded.sync_cursor, updated_at = excluded.updated_at,
         deleted_at = excluded.deleted_at, job_id = excluded.job_id, body = excluded.body
@@ -46,18 +46,17 @@ const SELECT_PAGE = `
   ) AS change
   WHERE running_bytes <= $4`;
 
-function serializeRows(changes: RecordChange[], now: number): string {
-  return JSON.stringify(
-    changes.map(({ entity, record }, index) => ({
-      index,
-      entity,
-      id: record.id,
-      updated_at: record.updatedAt,
-      deleted_at: record.deleted ? now : undefined,
-      job_id: 'jobId' in record ? record.jobId : undefined,
-      body: record,
-    })),
-  );
+/** One parameter per column, which PostgreSQL reads faster than one JSON object per row. */
+function buildColumns(changes: RecordChange[], now: number): unknown[] {
+  const records = changes.map(({ record }) => record);
+  return [
+    changes.map(({ entity }) => entity),
+    records.map(({ id }) => id),
+    records.map(({ updatedAt }) => updatedAt),
+    records.map(({ deleted }) => (deleted ? now : null)),
+    records.map((record) => ('jobId' in record ? record.jobId : null)),
+    JSON.stringify(records),
+  ];
 }
 
 export function createSqlSyncRepository(database: Database): SyncRepository {
@@ -67,7 +66,7 @@ export function createSqlSyncRepository(database: Database): SyncRepository {
         const { cursor, verbatimCount } = getOnlyRow(
           await transaction.query<{ cursor: number | null; verbatimCount: number }>(
             UPSERT_RECORDS,
-            [userId, getNextCursor(previousCursor, now), serializeRows(changes, now)],
+            [userId, getNextCursor(previousCursor, now), ...buildColumns(changes, now)],
           ),
         );
         return {
