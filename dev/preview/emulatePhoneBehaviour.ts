@@ -13,6 +13,9 @@ function emulateBackButton(): void {
   });
   addEventListener('keyup', ({ key }) => {
     if (key !== 'Escape') return;
+    // In a browser, Paper's dialog does not subscribe to BackHandler.
+    const backdrop = document.querySelector<HTMLElement>('[data-testid="confirmation-backdrop"]');
+    if (backdrop) return backdrop.click();
     const isHandled = [...handlers].reverse().some((handler) => handler());
     if (!isHandled && router.canGoBack()) router.back();
   });

@@ -16,6 +16,8 @@ interface Confirmation {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** When false, Android's Back and a tap outside do not count as an answer. */
+  isDismissable?: boolean;
 }
 
 interface ConfirmationState {
@@ -75,6 +77,7 @@ export function ConfirmationDialog() {
     <Portal>
       <Dialog
         visible
+        dismissable={request.isDismissable}
         onDismiss={() => settleRequest(false)}
         testID="confirmation"
         style={{ maxHeight, backgroundColor: colors.overlay }}

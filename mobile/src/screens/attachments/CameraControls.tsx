@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
@@ -10,6 +9,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { IconAction } from '../../components/IconAction';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
+import { useGoBack } from '../../hooks/useGoBack';
 import { RADIUS, SPACING, useColors } from '../../theme';
 import { ActionTile, TileRow } from './ActionTile';
 import type { CaptureController } from './useCapture';
@@ -55,6 +55,7 @@ export function ShutterControls({ capture }: { capture: CaptureController }) {
 
 export function ReviewControls({ capture }: { capture: CaptureController }) {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const { isBusy } = capture;
   return (
     <TileRow>
@@ -81,7 +82,7 @@ export function ReviewControls({ capture }: { capture: CaptureController }) {
         label={t('common.done')}
         isPrimary
         isDisabled={isBusy}
-        onPress={() => router.back()}
+        onPress={goBack}
       />
     </TileRow>
   );

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmDeletion } from '../../components/ConfirmationDialog';
 import type { JobForm } from '../../forms/jobForm';
 import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useGoBack } from '../../hooks/useGoBack';
 import { isPdf } from '../../services/attachments/fileTypes';
 import type { AttachmentContent } from '../../services/jobs/jobContent';
 import { useAttachmentFile } from './useAttachmentFile';
@@ -15,6 +15,7 @@ export type ViewerController = ReturnType<typeof useViewer>;
 
 export function useViewer(form: JobForm, initialAttachment: AttachmentContent) {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const { attachments } = useAccount();
   const { items, removeItem } = useAttachmentList(form);
   const [attachment, setAttachment] = useState(initialAttachment);
@@ -38,7 +39,7 @@ export function useViewer(form: JobForm, initialAttachment: AttachmentContent) {
     if (!(await confirmDeletion(title, t('attachments.deleteMessage')))) return;
     const adjacentAttachment = items[index + 1] ?? items[index - 1];
     if (adjacentAttachment) setAttachment(adjacentAttachment);
-    else router.back();
+    else goBack();
     removeItem(attachment);
   });
 

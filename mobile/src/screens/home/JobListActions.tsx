@@ -29,6 +29,6 @@ export function JobListActions({ month }: { month: string }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm, marginBottom: -SPACING.sm },
-  action: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, marginBottom: -SPACING.sm },
+  action: { flexGrow: 1, minWidth: '48%' },
 });

@@ -4,6 +4,7 @@ import { confirmDeletion } from '../../components/ConfirmationDialog';
 import { showToast } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useGoBack } from '../../hooks/useGoBack';
 import {
   archiveSentSummary,
   deleteSummary,
@@ -12,6 +13,7 @@ import {
 
 export function useSummaryActions() {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const { database } = useAccount();
 
   const reopening = useAsyncAction(async (summaryId: string) => {
@@ -27,7 +29,7 @@ export function useSummaryActions() {
   const deletion = useAsyncAction(async (summaryId: string) => {
     if (!(await confirmDeletion(t('summaries.deleteTitle'), t('summaries.deleteMessage')))) return;
     await deleteSummary(database, summaryId);
-    router.back();
+    goBack();
   });
 
   return {

@@ -12,6 +12,7 @@ import {
 import { useAccount } from '../../hooks/useAccount';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useTable } from '../../hooks/useTables';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useValidationMessage } from '../../hooks/useValidationMessage';
@@ -43,6 +44,7 @@ export function useSummaryForm(summary: Summary | undefined, initialClientId?: s
     () => baseline ?? createNewSummaryFormValues(database.getTables(), initialClientId),
   );
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const goBack = useGoBack();
   const allowLeaving = useUnsavedChangesGuard(baseline !== undefined && !isEqual(baseline, fields));
 
   const conflicts = useBillingConflicts(fields.clientId, summaryId);
@@ -64,7 +66,7 @@ export function useSummaryForm(summary: Summary | undefined, initialClientId?: s
     if (!result.success) return;
     await saveSummary(database, summaryId, { baseline, edited: result.data });
     allowLeaving();
-    if (baseline) router.back();
+    if (baseline) goBack();
     else router.replace(`/summaries/${summaryId}`);
   });
 

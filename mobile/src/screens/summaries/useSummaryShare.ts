@@ -39,6 +39,7 @@ export function useSummaryShare() {
       message: t('summaries.confirmSent.message'),
       confirmLabel: t('summaries.confirmSent.confirm'),
       cancelLabel: t('summaries.confirmSent.cancel'),
+      isDismissable: false,
     });
   }
 

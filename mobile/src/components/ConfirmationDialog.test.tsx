@@ -1,0 +1,31 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { LIGHT_THEME } from '../theme';
+import { ConfirmationDialog, requestConfirmation } from './ConfirmationDialog';
+
+async function showDialog(isDismissable?: boolean) {
+  jest.useFakeTimers();
+  const onAnswer = jest.fn();
+  render(
+    <PaperProvider theme={LIGHT_THEME}>
+      <ConfirmationDialog />
+    </PaperProvider>,
+  );
+  const confirmation = { title: 'Title', message: 'Message', confirmLabel: 'Yes', isDismissable };
+  await act(async () => void requestConfirmation(confirmation).then(onAnswer));
+  return onAnswer;
+}
+
+it('stays open on the hardware Back button when isDismissable is false', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await showDialog(false);
+  await act(async () => expect(addEventListener.mock.lastCall?.[1]()).toBe(true));
+  expect(screen.getByText('Title')).toBeOnTheScreen();
+});
+
+it('answers false when it is unmounted', async () => {
+  const onAnswer = await showDialog();
+  await act(async () => screen.unmount());
+  expect(onAnswer).toHaveBeenCalledWith(false);
+});
