@@ -1,4 +1,5 @@
 import type { Adapters } from '@mastrino/mobile/src/adapters';
+import { createId } from '@mastrino/mobile/src/adapters/createId';
 import { appStateMonitor } from '@mastrino/mobile/src/adapters/foregroundMonitor';
 import { openKeyValueStorage } from '@mastrino/mobile/src/adapters/keyValueStorage';
 import type { NetworkMonitor } from '@mastrino/mobile/src/adapters/networkMonitor';
@@ -38,7 +39,7 @@ const fakeNetworkMonitor: NetworkMonitor = {
 export function createPreviewAdapters(serverUrl: string): Adapters {
   return {
     apiClient: createApiClient(serverUrl),
-    createId: () => crypto.randomUUID(),
+    createId,
     getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
     openStorage: openKeyValueStorage,
     tokenStorage: fakeTokenStorage,

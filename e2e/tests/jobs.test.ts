@@ -158,3 +158,25 @@ it('a job created on 1 October at 00:30 in Rome is on 1 October in Los Angeles',
   await losAngelesPhone.tapElements('Next month', 'Night call-out');
   await losAngelesPhone.expectVisible('1 Oct 2026');
 });
+
+it('closes only the dialog on Back', async () => {
+  const phone = await environment.openPhone(await environment.createAccount());
+  await phone.tapElements('Clients', 'New client');
+  await phone.fillFields({ Name: 'Bar Centrale' });
+  await phone.tapElements('Save', 'Bar Centrale', 'Delete client');
+  await phone.expectVisible('Cancel');
+  await phone.page.keyboard.press('Escape');
+  await phone.expectHidden('Cancel');
+  await phone.expectVisible('Edit client');
+});
+
+it('lists the jobs of one day with the latest first', async () => {
+  const phone = await environment.openPhone(await environment.createAccount());
+  for (const number of [1, 2, 3, 4]) {
+    await startJobForNewClient(phone, `Client ${number}`);
+    await phone.tapElements('Save');
+    await phone.expectHidden('Save');
+  }
+  const clientNames = await phone.page.getByRole('heading', { name: /^Client/ }).allInnerTexts();
+  expect(clientNames).toEqual(['Client 4', 'Client 3', 'Client 2', 'Client 1']);
+});

@@ -1,8 +1,8 @@
-import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { createApiClient, type ApiClient } from '../services/api/apiClient';
 import { createAttachmentAdapters, type AttachmentAdapters } from './attachments';
 import { createBillingAdapters, type BillingAdapters } from './billing';
+import { createId } from './createId';
 import { createExportAdapters, type ExportAdapters } from './exports';
 import { appStateMonitor, type ForegroundMonitor } from './foregroundMonitor';
 import { openKeyValueStorage, type KeyValueStorage } from './keyValueStorage';
@@ -26,7 +26,7 @@ export interface Adapters
 export function createDeviceAdapters(serverUrl: string): Adapters {
   return {
     apiClient: createApiClient(serverUrl),
-    createId: randomUUID,
+    createId,
     getLanguageCodes: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
     openStorage: openKeyValueStorage,
     tokenStorage: secureTokenStorage,

@@ -67,7 +67,7 @@ export const groupAttachmentsByJob = memoizeByIdentity(
     groupByKey(listActiveRecords(table), (attachment) => attachment.jobId),
 );
 
-/** Jobs of one day keep a fixed order, so that an edit moves no row. */
+/** Ids sort by creation time, so within a day the latest job is first and an edit moves no row. */
 export function compareJobsNewestFirst(left: LocalJob, right: LocalJob): number {
-  return compareStrings(right.date, left.date) || compareStrings(left.id, right.id);
+  return compareStrings(right.date, left.date) || compareStrings(right.id, left.id);
 }

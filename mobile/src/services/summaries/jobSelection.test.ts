@@ -28,7 +28,7 @@ function groupJobs(jobIds: string[], conflicts: Record<string, BillingConflict> 
 describe('the selection', () => {
   it("starts with the client's open jobs in the range", () => {
     const { jobIds } = changeClient({ ...FIELDS, clientId: '' }, 'client-1', JOB_TABLE);
-    expect(jobIds).toEqual(['open-1', 'open-2']);
+    expect(jobIds).toEqual(['open-2', 'open-1']);
   });
 
   it('is kept when the same client is chosen again', () => {
@@ -53,7 +53,7 @@ describe('the selection', () => {
 describe('the selectable jobs', () => {
   it('are grouped as open, completed and sent', () => {
     expect(Object.values(groupJobs([]).groups).map(listIds)).toEqual([
-      ['open-1', 'open-2'],
+      ['open-2', 'open-1'],
       ['completed'],
       ['archived'],
     ]);
