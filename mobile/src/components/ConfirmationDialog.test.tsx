@@ -1,6 +1,8 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
 import { BackHandler } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { i18n } from '../i18n';
 import { LIGHT_THEME } from '../theme';
 import { ConfirmationDialog, requestConfirmation } from './ConfirmationDialog';
 
@@ -9,7 +11,9 @@ async function showDialog(isDismissable?: boolean) {
   const onAnswer = jest.fn();
   render(
     <PaperProvider theme={LIGHT_THEME}>
-      <ConfirmationDialog />
+      <I18nextProvider i18n={i18n}>
+        <ConfirmationDialog />
+      </I18nextProvider>
     </PaperProvider>,
   );
   const confirmation = { title: 'Title', message: 'Message', confirmLabel: 'Yes', isDismissable };
