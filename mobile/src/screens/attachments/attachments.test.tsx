@@ -4,7 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { delay } from 'es-toolkit/promise';
 import { Image, type ImageProps } from 'expo-image';
 import { createPdf } from '../../services/attachments/testing/testAccount';
-import { advanceTime, pressElements, renderApp } from '../../testing/renderApp';
+import { advanceTime, doublePressElement, pressElements, renderApp } from '../../testing/renderApp';
 
 const PICK_FILE = 'Pick a PDF or image file';
 const UNSAVED_THUMBNAIL = /, Not saved yet$/;
@@ -35,6 +35,14 @@ describe('the camera', () => {
     await openJob();
     await pressElements('Scan a document', 'Shutter', label, 'Shutter', 'Done');
     expect(screen.getAllByLabelText(UNSAVED_THUMBNAIL)).toHaveLength(expectedCount);
+  });
+
+  it('closes only itself after a double tap on Done', async () => {
+    await openJob();
+    await pressElements('Take a photo', 'Shutter');
+    await doublePressElement('Done');
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+    expect(screen.getByLabelText(UNSAVED_THUMBNAIL)).toBeOnTheScreen();
   });
 
   it('keeps only the rotated file of a rotated picture', async () => {

@@ -15,6 +15,7 @@ export function useSummaryActions() {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { database } = useAccount();
+  const goBack = useGoBack();
 
   const reopening = useAsyncAction(async (summaryId: string) => {
     await reopenSummary(database, summaryId);

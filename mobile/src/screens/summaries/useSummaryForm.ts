@@ -34,6 +34,7 @@ export type SummaryFormController = ReturnType<typeof useSummaryForm>;
 export function useSummaryForm(summary: Summary | undefined, initialClientId?: string) {
   const { database } = useAccount();
   const { createId } = useAdapters();
+  const goBack = useGoBack();
   const getValidationMessage = useValidationMessage();
   const jobTable = useTable('job');
   const [summaryId] = useState(() => summary?.id ?? createId());
