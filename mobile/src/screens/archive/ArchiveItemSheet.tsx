@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MenuRow } from '../../components/MenuRow';
 import { Sheet } from '../../components/Sheet';
-import { SHARE_ICONS } from '../summaries/shareIcons';
+import { FORMAT_ICONS } from '../exports/formatIcons';
 import { isSummaryItem, type ArchiveItem } from './useArchive';
 import type { ArchiveActions } from './useArchiveActions';
 import { useItemName } from './useItemName';
@@ -29,7 +29,7 @@ export function ArchiveItemSheet({ item, actions, onClose }: ArchiveItemSheetPro
         {(['pdf', 'excel', 'zip'] as const).map((format) => (
           <MenuRow
             key={format}
-            icon={SHARE_ICONS[format]}
+            icon={FORMAT_ICONS[format]}
             label={t(`summaries.share.${format}`)}
             onPress={() => {
               onClose();

@@ -1,12 +1,7 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Cloud from 'lucide-react-native/icons/cloud';
-import ExternalLink from 'lucide-react-native/icons/external-link';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
 import { BottomBar } from '../../components/BottomBar';
 import { IconAction } from '../../components/IconAction';
 import { Typography } from '../../components/Typography';
@@ -51,43 +46,6 @@ export function ViewerBar({ viewer, onNavigate }: ViewerBarProps) {
         />
       </View>
     </BottomBar>
-  );
-}
-
-/** What the user can do about the attachment on screen. */
-export function ViewerActions({ viewer }: { viewer: ViewerController }) {
-  const { t } = useTranslation();
-  const { file, download, openPdf } = viewer;
-  const { failure } = download.state;
-  return (
-    <>
-      {file.status === 'uploadFailed' && (
-        <ActionButton
-          variant="tonal"
-          icon={RotateCw}
-          label={t('attachments.retryUpload')}
-          onPress={file.retryUpload}
-        />
-      )}
-      {openPdf && (
-        <ActionButton icon={ExternalLink} label={t('attachments.openPdf')} onPress={openPdf} />
-      )}
-      {failure === 'sessionExpired' && (
-        <ActionButton
-          icon={Cloud}
-          label={t('cloud.title')}
-          onPress={() => router.navigate('/cloud')}
-        />
-      )}
-      {failure && failure !== 'sessionExpired' && (
-        <ActionButton
-          icon={RotateCw}
-          label={t('common.tryAgain')}
-          isLoading={download.isRetrying}
-          onPress={download.retryDownload}
-        />
-      )}
-    </>
   );
 }
 

@@ -13,7 +13,8 @@ import { MeasuredArea } from './MeasuredArea';
 import { MediaRoute } from './MediaRoute';
 import { INITIAL_DOWNLOAD_STATE } from './useDownload';
 import { useViewer } from './useViewer';
-import { ViewerActions, ViewerBar } from './ViewerBar';
+import { ViewerActions } from './ViewerActions';
+import { ViewerBar } from './ViewerBar';
 import { ViewerPage } from './ViewerPage';
 
 const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };

@@ -1,7 +1,7 @@
 import { LIMITS } from '@mastrino/core';
 import type { TFunction } from 'i18next';
 import type { Formatters } from '../../i18n/formatters';
-import type { FileRejectedError } from '../../services/attachments/importFiles';
+import type { FileRejectedError } from '../../services/attachments/FileRejectedError';
 import { groupByKey } from '../../utils/collections';
 
 const MAX_NAME_COUNT = 5;

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import type { FileRejectedError } from '../../services/attachments/importFiles';
+import type { FileRejectedError } from '../../services/attachments/FileRejectedError';
 import { UserError } from '../../utils/UserError';
 import type { EditorSectionProps } from '../jobEditor/sectionProps';
 import { editorStore } from './editorStore';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { SPACING } from '../../theme';
 import { ExportProgressDialog } from './ExportProgressDialog';
+import { FORMAT_ICONS } from './formatIcons';
 import { useClientExportAction } from './useClientExportAction';
 
 /** One tap exports the package of all the client's jobs. The other button narrows it down. */
@@ -15,7 +15,7 @@ export function ClientExportButtons({ clientId }: { clientId: string }) {
     <View style={styles.row}>
       <ActionButton
         variant="tonal"
-        icon={FolderArchive}
+        icon={FORMAT_ICONS.zip}
         label={t('clients.export')}
         onPress={() => startExport('zip')}
         style={styles.button}

@@ -1,8 +1,6 @@
 import { sumJobTotals } from '@mastrino/core';
 import { useLocalSearchParams } from 'expo-router';
-import FileText from 'lucide-react-native/icons/file-text';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Sheet from 'lucide-react-native/icons/sheet';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
@@ -16,18 +14,15 @@ import { SectionedList } from '../../components/SectionedList';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TotalsFigures } from '../../components/TotalsFigures';
 import { useFormatters } from '../../hooks/useFormatters';
+import { DOCUMENT_FORMATS } from '../../services/exports/exportFormats';
 import { SPACING } from '../../theme';
 import { NotFoundScreen } from '../root/NotFoundScreen';
 import { ExportBar } from './ExportBar';
 import { ExportNotices } from './ExportNotices';
 import { ExportProgressDialog } from './ExportProgressDialog';
+import { FORMAT_ICONS } from './formatIcons';
 import { useClientExport } from './useClientExport';
 import { useJobCountsText } from './useJobCountsText';
-
-const DOCUMENT_ACTIONS = [
-  { format: 'pdf', icon: FileText },
-  { format: 'excel', icon: Sheet },
-] as const;
 
 export function ClientExportScreen() {
   const { t } = useTranslation();
@@ -46,7 +41,7 @@ export function ClientExportScreen() {
         renderItem={(job) => <JobRow job={job} />}
         header={
           <>
-            <Card style={styles.card}>
+            <Card>
               <ClientHeading name={client.name} subtitle={describeJobCounts(jobs)} />
               <TotalsFigures totals={sumJobTotals(jobs)} testID="export-total" />
             </Card>
@@ -74,11 +69,11 @@ export function ClientExportScreen() {
       {jobs.length > 0 && (
         <ExportBar hint={t('exports.clientPackageHint')} onExportZip={() => startExport('zip')}>
           <View style={styles.actions}>
-            {DOCUMENT_ACTIONS.map(({ format, icon }) => (
+            {DOCUMENT_FORMATS.map((format) => (
               <ActionButton
                 key={format}
                 variant="tonal"
-                icon={icon}
+                icon={FORMAT_ICONS[format]}
                 label={t(`exports.${format}Only`)}
                 onPress={() => startExport(format)}
                 style={styles.action}
@@ -93,7 +88,6 @@ export function ClientExportScreen() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm },
   actions: { flexDirection: 'row', gap: SPACING.sm },
   action: { flex: 1 },
 });

@@ -1,10 +1,10 @@
-import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { BottomBar } from '../../components/BottomBar';
 import { Typography } from '../../components/Typography';
+import { FORMAT_ICONS } from './formatIcons';
 
 interface ExportBarProps {
   /** Says what the ZIP holds. */
@@ -21,7 +21,7 @@ export function ExportBar({ hint, onExportZip, children }: ExportBarProps) {
       <Typography variant="bodySmall" color="onSurfaceVariant" style={styles.hint}>
         {hint}
       </Typography>
-      <ActionButton icon={FolderArchive} label={t('exports.exportZip')} onPress={onExportZip} />
+      <ActionButton icon={FORMAT_ICONS.zip} label={t('exports.exportZip')} onPress={onExportZip} />
       {children}
     </BottomBar>
   );

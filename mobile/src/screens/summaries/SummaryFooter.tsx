@@ -9,7 +9,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { ExportFormat } from '../../services/exports/exportFormats';
 import type { SummaryDetails } from '../../services/summaries/summaryDetails';
 import { SPACING } from '../../theme';
-import { SHARE_ICONS } from './shareIcons';
+import { FORMAT_ICONS } from '../exports/formatIcons';
 import { useSummaryActions } from './useSummaryActions';
 
 interface SummaryFooterProps {
@@ -43,7 +43,7 @@ export function SummaryFooter({ details, onShare }: SummaryFooterProps) {
   if (snapshot.jobs.length === 0) return null;
 
   const getShareProps = (format: ExportFormat) => ({
-    icon: SHARE_ICONS[format],
+    icon: FORMAT_ICONS[format],
     label: t(`summaries.share.${format}`),
     onPress: () => onShare(format),
   });

@@ -3,13 +3,8 @@ import type { AttachmentContent } from '../jobs/jobContent';
 import type { AttachmentContext } from './attachmentContext';
 import { AttachmentFiles, type FileOwner } from './AttachmentFiles';
 import { ensureLocalFile, type DownloadOptions } from './ensureLocalFile';
-import {
-  importFiles,
-  rotatePicture,
-  type FileRejectedError,
-  type ImportOptions,
-  type SourceFile,
-} from './importFiles';
+import type { FileRejectedError } from './FileRejectedError';
+import { importFiles, rotatePicture, type ImportOptions, type SourceFile } from './importFiles';
 import { UploadQueue } from './UploadQueue';
 
 export interface AttachmentService {

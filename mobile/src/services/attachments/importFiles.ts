@@ -4,6 +4,7 @@ import type { FileStore } from '../../adapters/attachments/fileStore';
 import type { EncodeOptions, ImageCodec } from '../../adapters/attachments/imageCodec';
 import type { AttachmentContent } from '../jobs/jobContent';
 import type { AttachmentContext } from './attachmentContext';
+import { FileRejectedError } from './FileRejectedError';
 import {
   createFileName,
   FILE_TYPES,
@@ -12,20 +13,6 @@ import {
   selectStoredFormat,
 } from './fileTypes';
 import { calculateScanCrop, limitImageSize } from './imageGeometry';
-
-export type RejectionReason = 'tooMany' | 'tooLarge' | 'empty' | 'unsupported' | 'storageFull';
-
-export class FileRejectedError extends Error {
-  override readonly name = 'FileRejectedError';
-
-  constructor(
-    readonly fileName: string,
-    readonly reason: RejectionReason,
-    options?: ErrorOptions,
-  ) {
-    super(`${fileName} was rejected: ${reason}`, options);
-  }
-}
 
 /** A temporary file, which the import deletes. One of kind `scan` is cropped to the scan frame. */
 export interface SourceFile extends PickedFile {

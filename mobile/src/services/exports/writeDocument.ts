@@ -1,4 +1,3 @@
-import type { ChunkWriter, FileStore } from '../../adapters/attachments/fileStore';
 import { getLocalDate } from '../../utils/calendar';
 import { buildDocumentContent } from '../documents/documentContent';
 import type { DocumentSnapshot } from '../documents/documentSnapshot';
@@ -6,20 +5,7 @@ import { buildPdfMarkup } from '../documents/pdfMarkup';
 import { buildWorkbook } from '../documents/workbook';
 import type { DocumentFormat } from './exportFormats';
 import type { ExportTask } from './exportTask';
-
-/** Closes the file whether or not `write` succeeds. */
-export async function writeFile(
-  files: FileStore,
-  path: string,
-  write: (writer: ChunkWriter) => Promise<void>,
-): Promise<void> {
-  const writer = await files.openWriter(path);
-  try {
-    await write(writer);
-  } finally {
-    await writer.close();
-  }
-}
+import { writeFile } from './writeFile';
 
 /** Writes a PDF or a workbook to `path` in `cacheFiles`. */
 export async function writeDocument(

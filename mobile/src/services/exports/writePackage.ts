@@ -5,7 +5,8 @@ import { DOCUMENT_FORMATS, EXPORT_FORMATS } from './exportFormats';
 import { deleteStagedPath } from './exportStaging';
 import { reportProgress, type ExportTask } from './exportTask';
 import { ATTACHMENTS_DIRECTORY, type ClientLayout } from './packageLayout';
-import { writeDocument, writeFile } from './writeDocument';
+import { writeDocument } from './writeDocument';
+import { writeFile } from './writeFile';
 import { writeZip, type ZipFile } from './zipWriter';
 
 /** jszip writes no ZIP64, so a package ends at 4 GiB and 65,535 entries, documents included. */
