@@ -49,9 +49,11 @@ export function createFileStore(root: Directory): FileStore {
     getUri: (path) => new File(root, path).uri,
 
     async moveFile(sourceUri, path) {
-      // Android's image picker returns the user's original for a type that it does not know.
-      const operation = sourceUri.startsWith('content:') ? 'copy' : 'move';
-      await new File(sourceUri)[operation](prepareDestination(path), { overwrite: true });
+      const source = new File(sourceUri);
+      const destination = prepareDestination(path);
+      // For an unknown media type, Android's image picker returns the user's original file.
+      if (sourceUri.startsWith('content:')) await source.copy(destination, { overwrite: true });
+      else await source.move(destination, { overwrite: true });
     },
 
     async copyFile(sourceUri, path) {
@@ -73,7 +75,10 @@ export function createFileStore(root: Directory): FileStore {
 
     deletePath: (path) =>
       runAsPromise(() => {
-        [new File(root, path), new Directory(root, path)].find(({ exists }) => exists)?.delete();
+        const file = new File(root, path);
+        const directory = new Directory(root, path);
+        if (file.exists) file.delete();
+        else if (directory.exists) directory.delete();
       }),
 
     async openReader(path) {

@@ -45,7 +45,7 @@ export function searchArchive(
           matchingEntries.has(entry) || entry.overview.jobs.some((job) => matchingJobs.has(job)),
       )
       .map(({ overview }) => overview)
-      .filter((overview) => matchesClient(overview))
+      .filter(matchesClient)
       .filter(({ period }) => !month || isMonthInRange(month, period)),
     jobs: [...matchingJobs].filter((job) => matchesClient(job) && (!month || job.month === month)),
   };

@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
-import type { CellValue, Style, Workbook, Worksheet } from 'exceljs';
+import type { CellValue, Row, Style, Workbook, Worksheet } from 'exceljs';
 import { LIGHT_COLORS, type ColorRole } from '../../theme/colors';
 
 const A4_PAPER_SIZE = 9;
@@ -100,7 +100,7 @@ export function addTableSheet<Key extends string>(
     return row;
   }
 
-  function highlightRow(row: ReturnType<typeof addRow>, background: ColorRole, text: ColorRole) {
+  function highlightRow(row: Row, background: ColorRole, text: ColorRole) {
     row.height = ROW_HEIGHT.highlighted;
     row.eachCell({ includeEmpty: true }, (cell) => {
       cell.style = {

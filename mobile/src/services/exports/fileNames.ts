@@ -7,10 +7,14 @@ const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|(com|lpt)\p{N})(?=\s*(\.|$))/iu;
 
 function truncateToBytes(text: string, maxByteCount: number): string {
   const encoder = new TextEncoder();
+  let truncatedText = '';
   let byteCount = 0;
-  return Array.from(text)
-    .filter((character) => (byteCount += encoder.encode(character).length) <= maxByteCount)
-    .join('');
+  for (const character of text) {
+    byteCount += encoder.encode(character).length;
+    if (byteCount > maxByteCount) break;
+    truncatedText += character;
+  }
+  return truncatedText;
 }
 
 /** Turns user text into a name that Windows, macOS, phones and file URIs accept. May be empty. */
