@@ -19,15 +19,15 @@ export function compareStrings(left: string, right: string): number {
   return left < right ? -1 : 1;
 }
 
-/** Caches the result of `compute` for as long as its argument is alive. */
+/** Caches the result of `computeResult` for as long as its argument is alive. */
 export function memoizeByIdentity<Argument extends object, Result>(
-  compute: (argument: Argument) => Result,
+  computeResult: (argument: Argument) => Result,
 ): (argument: Argument) => Result {
   const results = new WeakMap<Argument, Result>();
   return (argument) => {
     let result = results.get(argument);
     if (result === undefined) {
-      result = compute(argument);
+      result = computeResult(argument);
       results.set(argument, result);
     }
     return result;

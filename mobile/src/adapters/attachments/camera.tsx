@@ -50,7 +50,7 @@ function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps) {
   );
 }
 
-export const deviceCamera: Camera = {
+export const systemCamera: Camera = {
   requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).granted,
   openSettings: () => Linking.openSettings(),
   Viewfinder,

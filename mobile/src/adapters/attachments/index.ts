@@ -1,5 +1,5 @@
 import { Paths } from 'expo-file-system';
-import { deviceCamera, type Camera } from './camera';
+import { systemCamera, type Camera } from './camera';
 import { systemDocumentViewer, type DocumentViewer } from './documentViewer';
 import { systemFilePicker, type FilePicker } from './filePicker';
 import { createFileStore, type FileStore } from './fileStore';
@@ -22,7 +22,7 @@ export function createAttachmentAdapters(serverUrl: string): AttachmentAdapters 
   return {
     documentFiles: createFileStore(Paths.document),
     cacheFiles: createFileStore(Paths.cache),
-    camera: deviceCamera,
+    camera: systemCamera,
     filePicker: systemFilePicker,
     imageCodec: systemImageCodec,
     mediaClient: createMediaClient(serverUrl),

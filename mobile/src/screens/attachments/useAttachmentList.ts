@@ -8,8 +8,8 @@ import type { AttachmentContent } from '../../services/jobs/jobContent';
 export function useAttachmentList(form: JobForm) {
   const items = useWatch({ control: form.control, name: 'attachments' });
 
-  function updateItems(update: (currentItems: AttachmentContent[]) => AttachmentContent[]) {
-    setFieldValue(form, 'attachments', update(form.getValues('attachments')));
+  function updateItems(getNewItems: (currentItems: AttachmentContent[]) => AttachmentContent[]) {
+    setFieldValue(form, 'attachments', getNewItems(form.getValues('attachments')));
   }
 
   return {

@@ -11,7 +11,7 @@ export function ExportProgressDialog({ activeExport }: { activeExport: ActiveExp
   const { t } = useTranslation();
   const colors = useColors();
   if (!activeExport) return null;
-  const { stage, fraction, cancel } = activeExport;
+  const { stage, fraction, cancelExport } = activeExport;
 
   return (
     <Portal>
@@ -19,7 +19,7 @@ export function ExportProgressDialog({ activeExport }: { activeExport: ActiveExp
         visible
         dismissable={false}
         dismissableBackButton
-        onDismiss={cancel}
+        onDismiss={cancelExport}
         style={{ backgroundColor: colors.overlay }}
       >
         <Dialog.Content style={styles.content}>
@@ -37,7 +37,7 @@ export function ExportProgressDialog({ activeExport }: { activeExport: ActiveExp
           </View>
         </Dialog.Content>
         <Dialog.Actions>
-          <ActionButton variant="text" label={t('common.cancel')} onPress={cancel} />
+          <ActionButton variant="text" label={t('common.cancel')} onPress={cancelExport} />
         </Dialog.Actions>
       </Dialog>
     </Portal>

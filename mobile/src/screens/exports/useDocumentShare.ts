@@ -13,7 +13,7 @@ import { shareClientExport, shareMonthlyExport } from '../../services/exports/sh
 import { confirmMissingAttachments } from './confirmMissingAttachments';
 
 export interface ActiveExport extends ExportProgress {
-  cancel: () => void;
+  cancelExport: () => void;
 }
 
 /**
@@ -31,7 +31,7 @@ export function useDocumentShare() {
 
   async function runExport(
     currency: Currency,
-    share: (task: ExportTask) => Promise<ShareOutcome>,
+    shareExport: (task: ExportTask) => Promise<ShareOutcome>,
   ): Promise<ShareOutcome> {
     if (controllerRef.current) return 'cancelled';
     const controller = new AbortController();
@@ -41,17 +41,17 @@ export function useDocumentShare() {
     try {
       return await new Promise<ShareOutcome>((resolve, reject) => {
         // The printer cannot be interrupted, so Cancel does not wait for the export to stop.
-        function cancel() {
+        function cancelExport() {
           controller.abort();
           resolve('cancelled');
         }
-        share({
+        shareExport({
           adapters,
           attachments,
           locale,
           signal,
           onProgress(progress) {
-            if (!signal.aborted) setActiveExport(progress && { ...progress, cancel });
+            if (!signal.aborted) setActiveExport(progress && { ...progress, cancelExport });
           },
           confirmMissingAttachments: (missing) => confirmMissingAttachments(missing, locale),
         }).then(resolve, reject);

@@ -85,8 +85,8 @@ export function SummaryFormScreen() {
           <ActionButton
             icon={Check}
             label={t(form.isNew ? 'summaries.form.create' : 'common.save')}
-            isLoading={form.submit.isRunning}
-            onPress={form.submit.run}
+            isLoading={form.submission.isRunning}
+            onPress={form.submission.run}
           />
         </TotalWithAction>
       </BottomBar>

@@ -62,7 +62,7 @@ export function useSummaryForm(summary: Summary | undefined, initialClientId?: s
   });
   const errors = isSubmitted && result.error ? z.flattenError(result.error).fieldErrors : {};
 
-  const submit = useAsyncAction(async () => {
+  const submission = useAsyncAction(async () => {
     setIsSubmitted(true);
     if (!result.success) return;
     await saveSummary(database, summaryId, { baseline, edited: result.data });
@@ -75,7 +75,7 @@ export function useSummaryForm(summary: Summary | undefined, initialClientId?: s
     ...selection,
     fields,
     conflicts,
-    submit,
+    submission,
     isNew: !baseline,
     clientError: getValidationMessage(errors.clientId?.[0]),
     jobsError: errors.clientId ? undefined : getValidationMessage(errors.jobIds?.[0]),

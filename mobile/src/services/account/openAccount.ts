@@ -51,8 +51,8 @@ export async function openAccount(adapters: Adapters, session: Session): Promise
     attachments,
     entitlement,
     async close() {
-      entitlement.stop();
-      await Promise.all([sync.stop(), attachments.stop()]);
+      entitlement.stopUpdates();
+      await Promise.all([sync.stop(), attachments.stopOperations()]);
     },
     async eraseLocalData() {
       await Promise.all([

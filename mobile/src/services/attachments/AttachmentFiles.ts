@@ -9,7 +9,7 @@ import { createFileName, getExtension } from './fileTypes';
 
 export type FileOwner = Pick<Attachment, 'id' | 'mime'>;
 
-/** One account's attachment files on this device. It deletes those that nothing needs any more. */
+/** One account's attachment files on this device. It deletes those that no record or draft references. */
 export class AttachmentFiles {
   /** The same in `documentFiles` and, for temporary files, in `cacheFiles`. */
   private readonly directory: string;
@@ -44,8 +44,8 @@ export class AttachmentFiles {
     return this.adapters.documentFiles.getUri(this.getPath(attachment));
   }
 
-  /** Gives `operation` an unused path in `cacheFiles`, and then deletes whatever is left there. */
-  async withTemporaryPath<Result>(operation: (cachePath: string) => Promise<Result>) {
+  /** Calls `operation` with an unused path in `cacheFiles`, and then deletes that path. */
+  async runWithTemporaryPath<Result>(operation: (cachePath: string) => Promise<Result>) {
     const cachePath = `${this.directory}/${this.adapters.createId()}`;
     try {
       return await operation(cachePath);
@@ -80,13 +80,13 @@ export class AttachmentFiles {
     });
   }
 
-  async stop(): Promise<void> {
+  async stopCleanup(): Promise<void> {
     this.unsubscribe();
     this.suspendCleanup();
     await this.cleanup;
   }
 
-  async deleteAll(): Promise<void> {
+  async deleteAllFiles(): Promise<void> {
     await this.adapters.documentFiles.deletePath(this.directory);
     await this.adapters.cacheFiles.deletePath(this.directory);
   }
@@ -100,7 +100,7 @@ export class AttachmentFiles {
   }
 
   private scheduleCleanup(): void {
-    // The next cleanup repeats whatever this one fails to do.
+    // The next cleanup retries a failed one.
     this.cleanup = this.cleanup.then(() => this.runCleanup()).catch(console.warn);
   }
 

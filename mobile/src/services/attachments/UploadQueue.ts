@@ -11,12 +11,12 @@ const MAX_RETRY_DELAY_MS = 128_000;
 
 const uploadResponseSchema = z.object({ remoteKey: z.string().min(1) });
 
-/** Uploads files one at a time, beside record sync. The queue is derived from the stored rows. */
+/** Uploads files one at a time, concurrently with record sync. The queue is derived from the stored rows. */
 export class UploadQueue {
   private readonly retryTimersById = new Map<string, ReturnType<typeof setTimeout>>();
   private readonly unsubscribeFunctions: (() => void)[];
   private activeUpload?: { controller: AbortController; completion: Promise<void> };
-  /** iOS cuts the connections of a suspended app, which is no fault of the active upload. */
+  /** iOS closes the connections of a suspended app, which must not count as a failed attempt. */
   private hasLeftForeground = false;
 
   constructor(private readonly context: AttachmentContext) {
@@ -29,7 +29,7 @@ export class UploadQueue {
     ];
   }
 
-  /** Gives a failed upload a new set of attempts. */
+  /** Resets the failed attempt count and the backoff of `attachmentId`. */
   async retryUpload(attachmentId: string): Promise<void> {
     await this.updateFailedAttemptCount(attachmentId, () => 0);
     this.endBackoff(attachmentId);
@@ -104,10 +104,13 @@ export class UploadQueue {
     this.startBackoff(id, FIRST_RETRY_DELAY_MS * RETRY_DELAY_FACTOR ** (failedAttemptCount - 1));
   }
 
-  private updateFailedAttemptCount(id: string, update: (count: number) => number): Promise<number> {
+  private updateFailedAttemptCount(
+    id: string,
+    getNewCount: (count: number) => number,
+  ): Promise<number> {
     return this.context.database.runTransaction((transaction) => {
       const row = transaction.getRow('attachmentFile', id);
-      const failedAttemptCount = update(row?.failedAttemptCount ?? 0);
+      const failedAttemptCount = getNewCount(row?.failedAttemptCount ?? 0);
       if (row) transaction.putRow('attachmentFile', id, { failedAttemptCount });
       return failedAttemptCount;
     });

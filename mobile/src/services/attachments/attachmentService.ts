@@ -16,7 +16,7 @@ export interface AttachmentService {
    * open editor needs this, because its form is not stored at once.
    */
   suspendCleanup(): () => void;
-  /** Of a file that is on this device. */
+  /** The file of `attachment` must be on this device. */
   getFileUri(attachment: FileOwner): string;
   /**
    * Resolves with the file's path in `documentFiles`, downloading it first if necessary. Rejects
@@ -27,7 +27,7 @@ export interface AttachmentService {
   openPdf(attachment: AttachmentContent): Promise<void>;
   retryUpload(attachmentId: string): Promise<void>;
   /** Aborts all transfers, and resolves once nothing can write any more. */
-  stop(): Promise<void>;
+  stopOperations(): Promise<void>;
   deleteAllFiles(): Promise<void>;
 }
 
@@ -68,10 +68,10 @@ export function startAttachmentService({
     suspendCleanup: () => files.suspendCleanup(),
     getFileUri: (attachment) => files.getUri(attachment),
     retryUpload: (attachmentId) => uploadQueue.retryUpload(attachmentId),
-    async stop() {
+    async stopOperations() {
       stopController.abort();
-      await Promise.allSettled([files.stop(), uploadQueue.stop(), ...activeOperations]);
+      await Promise.allSettled([files.stopCleanup(), uploadQueue.stop(), ...activeOperations]);
     },
-    deleteAllFiles: () => files.deleteAll(),
+    deleteAllFiles: () => files.deleteAllFiles(),
   };
 }

@@ -16,7 +16,7 @@ function downloadFile(
 ): Promise<void> {
   const { adapters, database, files } = context;
   const { id, remoteKey, sizeBytes } = attachment;
-  return files.withTemporaryPath(async (cachePath) => {
+  return files.runWithTemporaryPath(async (cachePath) => {
     await runTransfer(context, { mediaId: remoteKey, sizeBytes, signal }, (request) =>
       adapters.mediaClient.downloadFile(request, cachePath, (byteCount) =>
         onProgress?.(Math.min(1, byteCount / sizeBytes)),

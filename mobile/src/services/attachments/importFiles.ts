@@ -81,7 +81,7 @@ function importFile(
   isJobFull: boolean,
 ): Promise<AttachmentContent> {
   const { cacheFiles, createId } = adapters;
-  return files.withTemporaryPath(async (path) => {
+  return files.runWithTemporaryPath(async (path) => {
     // Moving comes first, so that a rejected file is deleted too.
     await cacheFiles.moveFile(uri, path);
     if (isJobFull) throw new FileRejectedError(name, 'tooMany');
@@ -128,7 +128,7 @@ export function rotatePicture(
   { adapters, files }: AttachmentContext,
   picture: AttachmentContent,
 ): Promise<AttachmentContent> {
-  return files.withTemporaryPath(async (path) => {
+  return files.runWithTemporaryPath(async (path) => {
     // A scan is already cropped, so it is treated as a photo.
     const source = { uri: files.getUri(picture), name: picture.fileName, kind: 'photo' } as const;
     const options = { path, format: 'jpeg', clockwiseDegrees: 90 } as const;

@@ -1,4 +1,3 @@
-// What uploads and downloads share.
 import type { MediaRequest } from '../../adapters/attachments/mediaClient';
 import type { SyncScheduler } from '../sync/SyncScheduler';
 import { getSyncStatus } from '../sync/syncStatus';
@@ -12,11 +11,11 @@ export function calculateTransferTimeout(sizeBytes: number): number {
   return BASE_TIMEOUT_MS + Math.ceil(sizeBytes / MIN_BYTES_PER_MS);
 }
 
-/** Runs `transfer` with a request that aborts on timeout, on `signal` and when the account closes. */
+/** Runs `sendRequest` with a request that aborts on timeout, on `signal` and when the account closes. */
 export async function runTransfer<Result>(
   { getToken, stopSignal }: AttachmentContext,
   { mediaId, sizeBytes, signal }: { mediaId: string; sizeBytes: number; signal?: AbortSignal },
-  transfer: (request: MediaRequest) => Promise<Result>,
+  sendRequest: (request: MediaRequest) => Promise<Result>,
 ): Promise<Result> {
   const signals = signal ? [signal, stopSignal] : [stopSignal];
   if (signals.some(({ aborted }) => aborted)) throw new Error(`Transfer of ${mediaId} was aborted`);
@@ -26,7 +25,7 @@ export async function runTransfer<Result>(
   const timer = setTimeout(abortTransfer, calculateTransferTimeout(sizeBytes));
   for (const source of signals) source.addEventListener('abort', abortTransfer);
   try {
-    return await transfer({
+    return await sendRequest({
       path: `/media/${encodeURIComponent(mediaId)}`,
       headers: { Authorization: `Bearer ${getToken()}` },
       signal: controller.signal,

@@ -14,7 +14,7 @@ import { addFootnotes, addTableSheet, type TableColumn } from './worksheetTable'
 /** A spreadsheet counts time in days. */
 const MINUTES_PER_DAY = 24 * 60;
 
-const convertCents = (cents: number) => cents / 100;
+const convertCentsToUnits = (cents: number) => cents / 100;
 
 function createMoneyFormat({ formatters }: DocumentLocale, decimals = '00'): string {
   const { currencySymbol, formatMoney } = formatters;
@@ -55,7 +55,11 @@ function buildJobCells(job: DocumentJob, jobIndex: number, locale: DocumentLocal
 }
 
 /** The lines of a billing block, which ends in an empty one; none if no field is filled. */
-function describeParty(heading: string, details: BillingDetails, locale: DocumentLocale): string[] {
+function listBillingLines(
+  heading: string,
+  details: BillingDetails,
+  locale: DocumentLocale,
+): string[] {
   const lines = [
     details.name,
     details.address?.replace(/\s*\n\s*/g, ', '),
@@ -72,10 +76,10 @@ function addJobsSheet(workbook: Workbook, content: DocumentContent, locale: Docu
   const moneyColumn = { width: 16, numberFormat: createMoneyFormat(locale) };
   const buildFigures = ({ labourMinutes, totals }: DocumentContent | DocumentJob) => ({
     time: labourMinutes / MINUTES_PER_DAY,
-    labour: convertCents(totals.labour),
-    materials: convertCents(totals.materials),
-    discount: convertCents(-totals.discount),
-    total: convertCents(totals.total),
+    labour: convertCentsToUnits(totals.labour),
+    materials: convertCentsToUnits(totals.materials),
+    discount: convertCentsToUnits(-totals.discount),
+    total: convertCentsToUnits(totals.total),
   });
 
   const sheet = addTableSheet(workbook, {
@@ -97,8 +101,8 @@ function addJobsSheet(workbook: Workbook, content: DocumentContent, locale: Docu
     totalRow: { title: t('documents.grandTotal'), ...buildFigures(content) },
   });
   addFootnotes(sheet, [
-    ...describeParty(t('common.client'), content.client, locale),
-    ...describeParty(t('documents.issuedBy'), content.business, locale),
+    ...listBillingLines(t('common.client'), content.client, locale),
+    ...listBillingLines(t('documents.issuedBy'), content.business, locale),
     `${describePeriod(content.period, formatters)}. ${t('documents.disclaimer')}`,
   ]);
 }
@@ -109,7 +113,7 @@ function listLineRows(job: DocumentJob, jobIndex: number, locale: DocumentLocale
   const discountLine = {
     type: t('common.discount'),
     item: describeDiscount(job, locale),
-    amount: convertCents(-job.totals.discount),
+    amount: convertCentsToUnits(-job.totals.discount),
   };
   return [
     ...job.labourLines.map((line) => ({
@@ -117,9 +121,9 @@ function listLineRows(job: DocumentJob, jobIndex: number, locale: DocumentLocale
       item: t('common.labour'),
       quantity: line.minutes,
       unit: 'min',
-      unitPrice: convertCents(line.rateCents),
+      unitPrice: convertCentsToUnits(line.rateCents),
       isPricedPerHour: true,
-      amount: convertCents(line.amountCents),
+      amount: convertCentsToUnits(line.amountCents),
     })),
     ...job.materialLines.map((line) => ({
       type: t('common.materials'),
@@ -127,8 +131,8 @@ function listLineRows(job: DocumentJob, jobIndex: number, locale: DocumentLocale
       quantity: Number(line.qty),
       unit: line.unit,
       // Drops the binary noise that dividing a fraction of a cent can add.
-      unitPrice: Number(convertCents(line.unitPriceCents).toPrecision(15)),
-      amount: convertCents(line.amountCents),
+      unitPrice: Number(convertCentsToUnits(line.unitPriceCents).toPrecision(15)),
+      amount: convertCentsToUnits(line.amountCents),
     })),
     ...(job.totals.discount > 0 ? [discountLine] : []),
   ].map((line) => ({ ...jobCells, ...line }));
@@ -151,7 +155,10 @@ function addLinesSheet(workbook: Workbook, content: DocumentContent, locale: Doc
       { key: 'amount', header: t('documents.amount'), width: 16, numberFormat: amountFormat },
     ],
     rows,
-    totalRow: { title: t('documents.grandTotal'), amount: convertCents(content.totals.total) },
+    totalRow: {
+      title: t('documents.grandTotal'),
+      amount: convertCentsToUnits(content.totals.total),
+    },
   });
   rows.forEach((row, index) => {
     if (!('isPricedPerHour' in row)) return;

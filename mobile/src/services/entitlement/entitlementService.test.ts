@@ -86,13 +86,13 @@ describe('ownership', () => {
   });
 
   it('starts from the cached response without waiting for the store', async () => {
-    (await startProService()).stop();
+    (await startProService()).stopUpdates();
     deferOwnershipQuery();
     expect((await startService()).getStatus()).toBe('pro');
   });
 
   it('keeps the last response while the store is unreachable', async () => {
-    (await startProService()).stop();
+    (await startProService()).stopUpdates();
     adapters.billing.store.setState({ isUnreachable: true });
     expect((await startService()).getStatus()).toBe('pro');
   });
@@ -112,7 +112,7 @@ describe('ownership', () => {
     const service = await startProService();
     adapters.billing.setOwnership('not owned');
     await flushPromises();
-    service.stop();
+    service.stopUpdates();
     adapters.billing.store.setState({ isUnreachable: true });
     expect((await startService()).getStatus()).toBe('expired');
   });
@@ -201,12 +201,12 @@ describe('restorePurchase', () => {
 
 describe('a stopped service', () => {
   it('leaves no timer', async () => {
-    (await startService(0)).stop();
+    (await startService(0)).stopUpdates();
     expect(jest.getTimerCount()).toBe(0);
   });
 
   it('no longer queries the store', async () => {
-    (await startService()).stop();
+    (await startService()).stopUpdates();
     const isOwned = jest.spyOn(adapters.billing, 'isOwned');
     adapters.foregroundMonitor.emitValue(true);
     adapters.networkMonitor.emitValue(true);
@@ -217,7 +217,7 @@ describe('a stopped service', () => {
   it('ignores an response that was in flight', async () => {
     const resolveQuery = deferOwnershipQuery();
     const service = await startService();
-    service.stop();
+    service.stopUpdates();
     await resolveQuery(true);
     expect(service.getStatus()).toBe('expired');
   });

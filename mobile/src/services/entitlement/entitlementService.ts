@@ -24,7 +24,7 @@ export interface EntitlementService {
   purchasePro(): Promise<void>;
   /** A failure rejects with a `UserError`. */
   restorePurchase(): Promise<RestoreResult>;
-  stop(): void;
+  stopUpdates(): void;
 }
 
 interface EntitlementOptions {
@@ -87,7 +87,7 @@ export async function startEntitlementService({
   }
 
   refreshEntitlement();
-  const unsubscribers = [
+  const unsubscribeFunctions = [
     billing.subscribe(refreshOwnership),
     networkMonitor.subscribe((isConnected) => isConnected && refreshOwnership()),
     // Timers do not run in the background.
@@ -120,9 +120,9 @@ export async function startEntitlementService({
       return result;
     },
 
-    stop() {
+    stopUpdates() {
       clearTimeout(trialTimer);
-      for (const unsubscribe of unsubscribers) unsubscribe();
+      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
       // Responses still in flight could overwrite the cache of the next account's service.
       appliedQueryNumber = Infinity;
     },

@@ -37,7 +37,10 @@ export function getDocumentStem(
 }
 
 /** Names each file "2027-01-08 Counter sockets - photo.jpg". */
-function listAttachments({ jobs }: DocumentSnapshot, { t }: DocumentLocale): PackagedAttachment[] {
+function planAttachmentFiles(
+  { jobs }: DocumentSnapshot,
+  { t }: DocumentLocale,
+): PackagedAttachment[] {
   const allocateName = createNameAllocator();
   return jobs.flatMap((job) => {
     const jobSegment = `${job.date} ${sanitizeSegment(job.title) || t('common.untitledJob')}`;
@@ -58,7 +61,7 @@ export function planClientPackage(
     snapshot,
     directory: '',
     documentStem: getDocumentStem(snapshot, locale),
-    attachments: listAttachments(snapshot, locale),
+    attachments: planAttachmentFiles(snapshot, locale),
   };
 }
 
@@ -74,7 +77,7 @@ export function planMonthlyPackage(
       snapshot,
       directory: `${clientSegment}/`,
       documentStem: getDocumentStem(snapshot, locale, clientSegment),
-      attachments: listAttachments(snapshot, locale),
+      attachments: planAttachmentFiles(snapshot, locale),
     };
   });
 }

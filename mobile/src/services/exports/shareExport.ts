@@ -12,13 +12,13 @@ interface ExportFile {
   /** The name without the extension. */
   stem: string;
   format: ExportFormat;
-  write: (path: string) => Promise<void>;
+  writeToPath: (path: string) => Promise<void>;
 }
 
 /** A file that no app received is deleted at once. Any other stays until it expires. */
 async function writeAndShareFile(
   task: ExportTask,
-  { stem, format, write }: ExportFile,
+  { stem, format, writeToPath }: ExportFile,
 ): Promise<ShareOutcome> {
   const { cacheFiles, shareSheet, createId } = task.adapters;
   const { extension, mimeType } = EXPORT_FORMATS[format];
@@ -30,7 +30,7 @@ async function writeAndShareFile(
   try {
     await reportProgress(task, { stage: 'writingDocuments' });
     await deleteExpiredExports(cacheFiles);
-    await write(path);
+    await writeToPath(path);
     await reportProgress(task, undefined);
     outcome = await shareSheet
       .shareFile({ uri: cacheFiles.getUri(path), fileName, mimeType })
@@ -55,7 +55,7 @@ export function shareClientExport(
   return writeAndShareFile(task, {
     stem: getDocumentStem(snapshot, task.locale),
     format,
-    write: (path) =>
+    writeToPath: (path) =>
       format === 'zip'
         ? writePackage(task, [planClientPackage(snapshot, task.locale)], path)
         : writeDocument(task, snapshot, format, path),
@@ -71,6 +71,6 @@ export function shareMonthlyExport(
   return writeAndShareFile(task, {
     stem: `${task.locale.t('documents.monthlyPackage')} - ${month}`,
     format: 'zip',
-    write: (path) => writePackage(task, planMonthlyPackage(snapshots, task.locale), path),
+    writeToPath: (path) => writePackage(task, planMonthlyPackage(snapshots, task.locale), path),
   });
 }

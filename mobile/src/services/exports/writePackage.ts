@@ -36,9 +36,9 @@ async function prepareClientFiles(
   const { t } = task.locale;
   const files: PackageFile[] = [];
 
-  async function stageFile(fileName: string, write: (stagedPath: string) => Promise<void>) {
+  async function stageFile(fileName: string, writeToPath: (stagedPath: string) => Promise<void>) {
     const stagedPath = `${workDirectory}/${directory}${fileName}`;
-    await write(stagedPath);
+    await writeToPath(stagedPath);
     files.push({
       path: directory + fileName,
       sizeBytes: (await cacheFiles.getSize(stagedPath)) ?? 0,

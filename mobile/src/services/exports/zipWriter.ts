@@ -50,14 +50,14 @@ function getEntryDate(): Date {
   return new Date(now.getTime() - now.getTimezoneOffset() * 60_000);
 }
 
-/** Closes the file whether or not `read` succeeds. */
-async function readFile(file: ZipFile, read: (reader: ChunkReader) => Promise<void>) {
+/** Closes the file whether or not `readContent` succeeds. */
+async function readFile(file: ZipFile, readContent: (reader: ChunkReader) => Promise<void>) {
   const reader = await file.openReader();
-  await read(reader).finally(() => reader.close());
+  await readContent(reader).finally(() => reader.close());
 }
 
 /**
- * Streams an uncompressed ZIP file to `writer`, with one chunk in memory at a time. `afterChunk`
+ * Streams an uncompressed ZIP file to `writer`, with one chunk in memory at a time. `onChunkProcessed`
  * receives the count of input bytes read so far; its rejection stops the write.
  *
  * Sequential readers, such as Android's ZipInputStream, refuse a stored entry whose checksum follows
@@ -68,7 +68,7 @@ async function readFile(file: ZipFile, read: (reader: ChunkReader) => Promise<vo
 export async function writeZip(
   { directories, files }: ZipContents,
   writer: ChunkWriter,
-  afterChunk: (readByteCount: number) => Promise<void>,
+  onChunkProcessed: (readByteCount: number) => Promise<void>,
 ): Promise<void> {
   const zip = await createZip();
   const date = getEntryDate();
@@ -91,14 +91,14 @@ export async function writeZip(
   const sharedBytes = new Uint8Array(CHUNK_BYTES);
   let readByteCount = 0;
 
-  async function feedFile(reader: ChunkReader, source: FileSource) {
+  async function emitFileChunks(reader: ChunkReader, source: FileSource) {
     for (;;) {
       const chunk = await reader.readChunk(CHUNK_BYTES);
       if (chunk.length === 0) return source.emit('end');
       sharedBytes.set(chunk);
       source.emit('data', sharedBytes.subarray(0, chunk.length));
       readByteCount += chunk.length;
-      await afterChunk(readByteCount);
+      await onChunkProcessed(readByteCount);
     }
   }
 
@@ -106,13 +106,13 @@ export async function writeZip(
     for (const chunk of outputChunks.splice(0)) {
       const isFileData = reader && chunk.buffer === sharedBytes.buffer;
       await writer.writeChunk(isFileData ? await reader.readChunk(chunk.length) : chunk);
-      await afterChunk(readByteCount);
+      await onChunkProcessed(readByteCount);
     }
   }
 
   for (const { source, file } of inputs) {
     await Promise.race([source.whenResumed, whenEnded]);
-    await readFile(file, (reader) => feedFile(reader, source));
+    await readFile(file, (reader) => emitFileChunks(reader, source));
     await readFile(file, flushOutput);
   }
   await whenEnded;

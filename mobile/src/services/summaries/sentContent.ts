@@ -18,10 +18,10 @@ export function listSentJobIds(summary: Summary): string[] {
 /** Compares the job ids and the total with the last share. Needs no lines, so lists can afford it. */
 export function matchesSentTotal(summary: Summary, jobs: readonly Job[]): boolean {
   const jobIds = jobs.map((job) => job.id);
-  const hasLostJob = summary.status === 'archived' && jobIds.length < summary.jobIds.length;
+  const hasDroppedJob = summary.status === 'archived' && jobIds.length < summary.jobIds.length;
   return (
     jobIds.length > 0 &&
-    !hasLostJob &&
+    !hasDroppedJob &&
     isSubset(listSentJobIds(summary), jobIds) &&
     sumJobTotals(jobs).total === summary.grandTotalCents
   );

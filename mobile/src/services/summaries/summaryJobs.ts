@@ -6,17 +6,17 @@ function listKnownJobs(summary: Summary, jobTable: Table<'job'>): LocalJob[] {
   return summary.jobIds.flatMap((jobId) => jobTable.get(jobId) ?? []);
 }
 
-function hasDroppedOut(job: LocalJob, summary: Summary): boolean {
+function isJobDropped(job: LocalJob, summary: Summary): boolean {
   return job.deleted || job.clientId !== summary.clientId;
 }
 
 export function listSummaryJobs(summary: Summary, jobTable: Table<'job'>): LocalJob[] {
-  return listKnownJobs(summary, jobTable).filter((job) => !hasDroppedOut(job, summary));
+  return listKnownJobs(summary, jobTable).filter((job) => !isJobDropped(job, summary));
 }
 
 /** The selected jobs that have been deleted or moved to another client. */
 export function listDroppedJobs(summary: Summary, jobTable: Table<'job'>): LocalJob[] {
-  return listKnownJobs(summary, jobTable).filter((job) => hasDroppedOut(job, summary));
+  return listKnownJobs(summary, jobTable).filter((job) => isJobDropped(job, summary));
 }
 
 /** A pull can deliver a summary pages ahead of its jobs. */
