@@ -10,7 +10,7 @@ import { createNetworkMonitor, type NetworkMonitor } from './networkMonitor';
 import { createSpeechAdapters, type SpeechAdapters } from './speech';
 import { secureTokenStorage, type TokenStorage } from './tokenStorage';
 
-/** Everything that the app needs from the device and the network. The entry point hands it in. */
+/** Everything that the app needs from the device and the network. The entry point injects it. */
 export interface Adapters
   extends AttachmentAdapters, BillingAdapters, ExportAdapters, SpeechAdapters {
   apiClient: ApiClient;

@@ -10,7 +10,7 @@ export interface TokenStorage {
 const TOKEN_KEY = 'sessionToken';
 
 export const secureTokenStorage: TokenStorage = {
-  // A keystore fault can be permanent. It must cost a sign-in, not access to the local data.
+  // A keystore fault can be permanent. The user then signs in again, and the local data still opens.
   readToken: () => SecureStore.getItemAsync(TOKEN_KEY).catch(() => null),
   writeToken: (token) =>
     SecureStore.setItemAsync(TOKEN_KEY, token, {

@@ -3,7 +3,7 @@ import { ApiError } from '../services/api/ApiError';
 import { UserError } from '../utils/UserError';
 import type { SimulatedDevice, SyncEndpoint } from './SimulatedDevice';
 
-/** Swallows the failures that a test injects, and rethrows any defect. */
+/** Ignores the failures that a test injects, and rethrows any defect. */
 export function ignoreExpectedError(error: unknown): void {
   if (!(error instanceof ApiError || error instanceof UserError)) throw error;
 }
@@ -33,7 +33,7 @@ export class ScriptedConnection {
     await flushMicrotasks();
   }
 
-  /** Loses the request or response in transit, which ends the sync. */
+  /** Drops the request or response in transit, which ends the sync. */
   async dropMessage(): Promise<void> {
     this.settleMessage?.(false);
     await this.activeRun;

@@ -21,7 +21,7 @@ export interface ViewfinderProps {
 }
 
 export interface Camera {
-  /** Asks the user if the system still allows asking. Resolves with whether access is granted. */
+  /** Prompts the user unless the system blocks the prompt. Resolves with whether access is granted. */
   requestPermission(): Promise<boolean>;
   openSettings(): Promise<void>;
   /** The back camera's picture, centred and scaled to cover the parent view. */

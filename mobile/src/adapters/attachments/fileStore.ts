@@ -18,16 +18,16 @@ export interface ChunkWriter {
  * creates a file also creates its parent directories, and replaces an existing file.
  */
 export interface FileStore {
-  /** Of an existing file. Never store it: iOS moves the root directory when the app is updated. */
+  /** `path` must exist. Never store the URI: iOS moves the root directory on an app update. */
   getUri(path: string): string;
-  /** Takes over a file that a picker, the camera or the printer wrote. */
+  /** Moves a temporary file from a picker, the camera or the printer to `path`. */
   moveFile(sourceUri: string, path: string): Promise<void>;
   copyFile(sourceUri: string, path: string): Promise<void>;
   /** In bytes; undefined if there is no such file. */
   getSize(path: string): Promise<number | undefined>;
   /** The names of the direct children; empty if there is no such directory. */
   listDirectory(path: string): Promise<string[]>;
-  /** Deletes a file, or a directory with its contents. A missing path is no error. */
+  /** Deletes a file, or a directory with its contents. Does nothing if `path` is missing. */
   deletePath(path: string): Promise<void>;
   openReader(path: string): Promise<ChunkReader>;
   openWriter(path: string): Promise<ChunkWriter>;

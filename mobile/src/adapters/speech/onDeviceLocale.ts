@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import type { Language } from '../../i18n/languages';
 
 /**
- * A locale of `language` that the phone recognizes by itself. For any other, the library ignores
+ * A locale of `language` that the phone recognizes on device. For any other, the library ignores
  * `requiresOnDeviceRecognition` and may send the audio to a server.
  */
 export async function findOnDeviceLocale(language: Language): Promise<string | undefined> {

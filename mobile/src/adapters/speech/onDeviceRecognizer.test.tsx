@@ -107,7 +107,7 @@ describe('a session', () => {
     expect(listener.onTranscript).toHaveBeenCalledWith('2 ore');
   });
 
-  it('closes the microphone when stop gets no answer', () => {
+  it('aborts when no end event follows stop', () => {
     startSession().stop();
     jest.runAllTimers();
     expect(mockModule.abort).toHaveBeenCalled();

@@ -5,7 +5,7 @@ export type SpeechFailure = 'denied' | 'unavailable' | 'noSpeech' | 'interrupted
 export type SpeechAccess = { locale: string } | { failure: SpeechFailure };
 
 export interface SpeechListener {
-  /** Receives everything heard since the session began. Later calls may revise earlier words. */
+  /** Receives the session's whole transcript. Later calls may revise earlier words. */
   onTranscript: (transcript: string) => void;
   onEnd: (failure?: SpeechFailure) => void;
 }

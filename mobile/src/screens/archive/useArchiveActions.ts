@@ -35,7 +35,7 @@ export function useArchiveActions() {
     if (isConfirmed) await jobShare.shareDocument(snapshot, format);
   });
 
-  // A reopened item leaves the Archive, so the app follows it to where it can be changed.
+  // The Archive no longer lists a reopened item, so the app navigates to its screen.
   const reopening = useAsyncAction(async (item: ArchiveItem) => {
     if (isSummaryItem(item)) {
       await reopenSummary(database, item.id);

@@ -31,7 +31,7 @@ describe('the camera', () => {
   it.each([
     ['Retake', 1],
     ['Next page', 2],
-  ])('leaves, after %s and a second shot, %i scans in the job', async (label, expectedCount) => {
+  ])('leaves, after %s and a second picture, %i scans in the job', async (label, expectedCount) => {
     await openJob();
     await pressElements('Scan a document', 'Shutter', label, 'Shutter', 'Done');
     expect(screen.getAllByLabelText(UNSAVED_THUMBNAIL)).toHaveLength(expectedCount);
@@ -51,7 +51,7 @@ describe('the camera', () => {
     expect(adapters.disk.files.size).toBe(1);
   });
 
-  it('lights the torch only until the picture is taken', async () => {
+  it('enables the torch only until the picture is taken', async () => {
     const { adapters } = await openJob();
     await pressElements('Scan a document', 'Turn the torch on');
     expect(adapters.camera.isTorchOn).toBe(true);
@@ -75,7 +75,7 @@ describe('the camera', () => {
     expect(screen.getByText(/Check the free storage space/)).toBeOnTheScreen();
   });
 
-  it('says so when it cannot start', async () => {
+  it('shows an error when it cannot start', async () => {
     const { adapters } = await openJob();
     adapters.camera.isBroken = true;
     await pressElements('Take a photo');
@@ -185,7 +185,7 @@ describe('the viewer', () => {
     expect(adapters.documentViewer.openedFiles).toEqual([createPdf()]);
   });
 
-  it('says so when the phone has no PDF viewer', async () => {
+  it('shows an error when the phone has no PDF viewer', async () => {
     const { adapters } = await openJob([remotePdf]);
     jest.spyOn(adapters.documentViewer, 'openPdf').mockRejectedValue(new Error('No activity'));
     await pressElements(REMOTE_THUMBNAIL);

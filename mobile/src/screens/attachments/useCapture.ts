@@ -13,7 +13,7 @@ import { useAttachmentList } from './useAttachmentList';
 
 export type CaptureController = ReturnType<typeof useCapture>;
 
-/** A picture joins the form as soon as it is taken, so that leaving by any means keeps it. */
+/** A picture is added to the form as soon as it is taken, so that leaving by any means keeps it. */
 export function useCapture(form: JobForm, kind: ViewfinderProps['kind']) {
   const { t } = useTranslation();
   const { attachments } = useAccount();

@@ -26,7 +26,7 @@ export function useViewer(form: JobForm, initialAttachment: AttachmentContent) {
   const isLocalPdf = isPdf(attachment) && file.uri !== undefined;
   const { run: openPdf } = useAsyncAction(() => attachments.openPdf(attachment));
 
-  // The PDF whose thumbnail was tapped opens by itself, once. One reached by swiping does not.
+  // The PDF whose thumbnail was tapped opens automatically, once. One reached by swiping does not.
   const shouldOpenPdf = useRef(true);
   useEffect(() => {
     if (attachment.id !== initialAttachment.id) shouldOpenPdf.current = false;

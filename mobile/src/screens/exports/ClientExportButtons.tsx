@@ -7,7 +7,7 @@ import { ExportProgressDialog } from './ExportProgressDialog';
 import { FORMAT_ICONS } from './formatIcons';
 import { useClientExportAction } from './useClientExportAction';
 
-/** One tap exports the package of all the client's jobs. The other button narrows it down. */
+/** One tap exports the package of all the client's jobs. The other button selects a range. */
 export function ClientExportButtons({ clientId }: { clientId: string }) {
   const { t } = useTranslation();
   const { activeExport, startExport } = useClientExportAction(clientId);

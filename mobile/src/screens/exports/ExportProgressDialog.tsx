@@ -6,7 +6,7 @@ import { Typography } from '../../components/Typography';
 import { RADIUS, SPACING, useColors } from '../../theme';
 import type { ActiveExport } from './useDocumentShare';
 
-/** Android's Back cancels the export. A stray tap beside the dialog does not. */
+/** Android's Back cancels the export. A tap on the backdrop does not. */
 export function ExportProgressDialog({ activeExport }: { activeExport: ActiveExport | undefined }) {
   const { t } = useTranslation();
   const colors = useColors();

@@ -112,7 +112,7 @@ describe('sharing a job that another summary sent', () => {
     expect(shareSheet.sharedFiles).toEqual([]);
   });
 
-  it('goes ahead once the user confirms', async () => {
+  it('archives the summary once the user confirms', async () => {
     await openSummary(records);
     await sharePdf('Share anyway');
     expectSummary('Archived', '€60.00');

@@ -7,7 +7,7 @@ import { showToast } from '../../components/Toasts';
 import { useTables } from '../../hooks/useTables';
 import { listDroppedJobs } from '../../services/summaries/summaryJobs';
 
-/** Announces each job that drops out of an open summary while its screen is mounted. */
+/** Shows a toast when a job of the open `summary` is deleted or moved to another client. */
 export function useDroppedJobToast(summary: Summary): void {
   const { t } = useTranslation();
   const droppedJobs = useTables(useShallow((tables) => listDroppedJobs(summary, tables.job)));

@@ -54,7 +54,7 @@ export function useSummaryForm(summary: Summary | undefined, initialClientId?: s
     [fields, jobTable, conflicts],
   );
 
-  // Only the jobs on screen are saved, without those that have dropped out.
+  // A selected job that was deleted or moved to another client is not saved.
   const visibleJobIds = selection.selectedJobs.map((job) => job.id);
   const result = summaryFormSchema.safeParse({
     ...fields,

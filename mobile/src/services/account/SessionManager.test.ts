@@ -90,7 +90,7 @@ describe('SessionManager', () => {
     expect(await getSyncError()).toMatchObject({ code: 'sessionExpired' });
   });
 
-  it('ignores a token that outlived a reinstall', async () => {
+  it('ignores a token left in the keychain after a reinstall', async () => {
     await adapters.openStorage('device').clear();
     await restartApp();
     expect(manager.store.getState().status).toBe('signedOut');

@@ -34,7 +34,7 @@ describe('the API client', () => {
     });
   });
 
-  it('does not take a web page with status 200 for a stored push', async () => {
+  it('reports a web page with status 200 as an unexpected response', async () => {
     await expect(
       createApiClient(`${server.url}/portal`).pushOps(CONTEXT, { ops: [] }),
     ).rejects.toMatchObject({ code: 'unexpectedResponse' });

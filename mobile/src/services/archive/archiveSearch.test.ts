@@ -33,7 +33,7 @@ const RECORDS = {
 
 it.each<[string, Partial<ArchiveFilter>, string[]]>([
   [
-    'lists finished work only, newest first',
+    'lists only completed and archived items, newest first',
     {},
     ['bar-summary', 'studio-summary', 'completed', 'oven', 'desk'],
   ],

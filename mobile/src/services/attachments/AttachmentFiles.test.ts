@@ -85,7 +85,7 @@ describe('the file of a saved attachment', () => {
     expect(await account.countFiles()).toBe(1);
   });
 
-  it('counts as remote after a restart if it has gone missing', async () => {
+  it('counts as remote after a restart if it is missing from the disk', async () => {
     await account.syncRecords();
     account.adapters.disk.files.clear();
     expect((await account.restartApp()).getStatus(id)).toBe('remote');

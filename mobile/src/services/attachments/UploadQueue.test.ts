@@ -69,13 +69,13 @@ it('uploads at once on Retry', async () => {
   expect(account.getStatus(id)).toBe('uploaded');
 });
 
-it('does not take a Wi-Fi login page for a successful upload', async () => {
+it('does not treat a Wi-Fi login page as a successful upload', async () => {
   jest.spyOn(mediaClient, 'uploadFile').mockResolvedValue({ status: 200, body: '<html>' });
   await account.syncRecords();
   expect(account.getStatus(id)).toBe('uploadPending');
 });
 
-it('uses no attempt when the network goes off during an upload', async () => {
+it('counts no failed attempt when the network goes off during an upload', async () => {
   await startUpload('hang');
   account.adapters.networkMonitor.emitValue(false);
   await advanceTime(HOUR_MS);
@@ -92,7 +92,7 @@ it('resumes when the network returns', async () => {
 });
 
 it.each(['unreachable', 'sessionExpired'] as const)(
-  'uses no attempt while calls fail with %s',
+  'counts no failed attempt while calls fail with %s',
   async (code) => {
     await startUpload('refuse');
     account.adapters.apiClient.error = new ApiError(code, code);
@@ -101,7 +101,7 @@ it.each(['unreachable', 'sessionExpired'] as const)(
   },
 );
 
-it('uses no attempt when the app leaves the foreground during an upload', async () => {
+it('counts no failed attempt when the app leaves the foreground during an upload', async () => {
   await startUpload('hang');
   account.adapters.foregroundMonitor.emitValue(false);
   await advanceTime(16_000);

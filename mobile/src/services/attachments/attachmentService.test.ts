@@ -10,7 +10,7 @@ async function importPdf(name: string) {
 it.each([
   ['Quote.pdf', /\/id-\d+\/Quote\.pdf$/],
   ['../../Quote.pdf', /\/id-\d+\/[^/]*Quote\.pdf$/],
-])('hands %j to the PDF viewer under its name, as one path segment', async (name, expectedUri) => {
+])('passes %j to the PDF viewer under its name, as one path segment', async (name, expectedUri) => {
   const { adapters, openPdf } = await importPdf(name);
   const openInViewer = jest.spyOn(adapters.documentViewer, 'openPdf');
   await openPdf();

@@ -31,7 +31,7 @@ it('keeps a downloaded file across a restart', async () => {
   expect(adapters.mediaClient.requests).toHaveLength(1);
 });
 
-it('says that the first phone has not uploaded a file', async () => {
+it('rejects an attachment without a remoteKey as notUploaded', async () => {
   await expect(account.attachments.ensureLocalFile('waiting')).rejects.toMatchObject({
     reason: 'notUploaded',
   });

@@ -130,7 +130,7 @@ function listLineRows(job: DocumentJob, jobIndex: number, locale: DocumentLocale
       item: line.name,
       quantity: Number(line.qty),
       unit: line.unit,
-      // Drops the binary noise that dividing a fraction of a cent can add.
+      // Removes the floating-point error of dividing a fraction of a cent.
       unitPrice: Number(convertCentsToUnits(line.unitPriceCents).toPrecision(15)),
       amount: convertCentsToUnits(line.amountCents),
     })),

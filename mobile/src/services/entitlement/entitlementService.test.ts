@@ -61,14 +61,14 @@ describe('the trial', () => {
     expect(service.getStatus()).toBe('expired');
   });
 
-  it('catches up on return to the foreground', async () => {
+  it('is recalculated on return to the foreground', async () => {
     const service = await startService(0);
     jest.setSystemTime(NOW + 5 * DAY_MS);
     adapters.foregroundMonitor.emitValue(true);
     expect(service.getState().trialDaysLeft).toBe(9);
   });
 
-  it('is over for a locked action even if its timer has not fired', async () => {
+  it('has expired for a locked action even if its timer has not fired', async () => {
     const service = await startService(0);
     jest.setSystemTime(NOW + 14 * DAY_MS);
     expect(service.isEntitled()).toBe(false);
@@ -214,7 +214,7 @@ describe('a stopped service', () => {
     expect(isOwned).not.toHaveBeenCalled();
   });
 
-  it('ignores an response that was in flight', async () => {
+  it('ignores a response that was in flight', async () => {
     const resolveQuery = deferOwnershipQuery();
     const service = await startService();
     service.stopUpdates();

@@ -37,7 +37,7 @@ export function getEntitlementStatus(state: EntitlementState): EntitlementStatus
   return state.trialDaysLeft > 0 ? 'trial' : 'expired';
 }
 
-/** Resolves with the cached ownership, and asks the store in the background. */
+/** Resolves with the cached ownership, and queries the store in the background. */
 export async function startEntitlementService({
   adapters,
   trialStartedAt,

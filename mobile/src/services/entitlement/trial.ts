@@ -8,7 +8,7 @@ export function getTrialDaysLeft(trialEndsAt: number, now: number): number {
   return Math.min(Math.max(Math.ceil((trialEndsAt - now) / DAY_MS), 0), TRIAL_DAY_COUNT);
 }
 
-/** The time until the days left next drop. Requires `now < trialEndsAt`. */
+/** The delay until `getTrialDaysLeft` next decreases. Requires `now < trialEndsAt`. */
 export function getMsUntilNextTrialDay(trialEndsAt: number, now: number): number {
   return (trialEndsAt - now) % DAY_MS || DAY_MS;
 }

@@ -8,7 +8,7 @@ import {
 import type { ClientLayout } from './packageLayout';
 
 /**
- * Brings the attachments onto this phone, and asks the user about those that cannot be. Resolves
+ * Downloads the attachments of `layouts`, and asks the user about unavailable ones. Resolves
  * with the path in `documentFiles` of each available one, by id.
  */
 export async function downloadAttachments(

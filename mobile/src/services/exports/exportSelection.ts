@@ -23,7 +23,7 @@ export interface ClientJobs {
   jobs: LocalJob[];
 }
 
-/** The clients with jobs in `month`, by name. Namesakes keep their order from month to month. */
+/** The clients with jobs in `month`, by name. Equal names are ordered by id, so that the order is stable. */
 export function listMonthClients(
   jobTable: Table<'job'>,
   clientTable: Table<'client'>,

@@ -38,7 +38,7 @@ export class ExportCancelledError extends Error {
   override readonly name = 'ExportCancelledError';
 }
 
-/** Also lets the screen draw and handle a tap on Cancel, and throws if the export was cancelled. */
+/** Yields to the event loop, so that the screen can handle Cancel. Throws if `signal` is aborted. */
 export async function reportProgress(
   { onProgress, signal }: ExportTask,
   progress: ExportProgress | undefined,

@@ -35,7 +35,7 @@ export function formatPeriodSegment({ fromMonth, toMonth }: MonthRange): string 
   return fromMonth === toMonth ? fromMonth : `${fromMonth}_${toMonth}`;
 }
 
-/** Hands out the names of one directory. A name in use, in any letter case, gets " (2)", " (3)"…. */
+/** Allocates unique names in one directory. A name in use, in any letter case, gets " (2)", " (3)"…. */
 export function createNameAllocator() {
   const usedNames = new Set<string>();
   return (stem: string, extension = ''): string => {

@@ -65,7 +65,7 @@ async function prepareClientFiles(
     });
   }
 
-  // The user has agreed to leave them out, but the recipient must be able to tell too.
+  // A text file tells the recipient which attachments are omitted.
   if (missingFileNames.length > 0) {
     const text = [t('documents.missingAttachmentsIntro'), ...missingFileNames, ''].join('\r\n');
     await stageFile(`${t('documents.missingAttachmentsFile')}.txt`, (path) =>

@@ -35,11 +35,11 @@ describe('the selection', () => {
     expect(changeClient(FIELDS, 'client-1', JOB_TABLE).jobIds).toEqual(['open-1']);
   });
 
-  it('gains the open jobs of an added month, but no job that the user removed', () => {
+  it('includes the open jobs of an added month, but no job that the user removed', () => {
     expect(changeRange(FIELDS, BOTH_MONTHS, JOB_TABLE).jobIds).toEqual(['open-1', 'december']);
   });
 
-  it('loses the jobs of a removed month', () => {
+  it('excludes the jobs of a removed month', () => {
     const fields = { ...FIELDS, ...BOTH_MONTHS, jobIds: ['completed', 'december'] };
     expect(changeRange(fields, JANUARY, JOB_TABLE).jobIds).toEqual(['completed']);
   });

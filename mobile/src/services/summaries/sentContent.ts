@@ -15,7 +15,7 @@ export function listSentJobIds(summary: Summary): string[] {
   return summary.sentJobIds ?? (summary.status === 'archived' ? summary.jobIds : []);
 }
 
-/** Compares the job ids and the total with the last share. Needs no lines, so lists can afford it. */
+/** Compares the job ids and the total with the last share. Reads no lines, so it is fast enough for lists. */
 export function matchesSentTotal(summary: Summary, jobs: readonly Job[]): boolean {
   const jobIds = jobs.map((job) => job.id);
   const hasDroppedJob = summary.status === 'archived' && jobIds.length < summary.jobIds.length;

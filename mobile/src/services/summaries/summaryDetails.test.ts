@@ -30,7 +30,7 @@ async function readDetailsAfterPull(database: LocalDatabase, records: RecordsByE
 }
 
 describe('an open summary', () => {
-  it('follows its jobs without queueing anything', async () => {
+  it('reflects changes to its jobs without queueing anything', async () => {
     const { database } = await openSummaryDatabase();
     const { snapshot } = await readDetailsAfterPull(database, SHORTER_HOURS);
     expect(snapshot.jobs.map((job) => job.totals.total)).toEqual([2000, 6000]);
@@ -57,7 +57,7 @@ describe('an archived summary', () => {
     ['a deleted job', { job: [{ ...SENT_JOB, deleted: true }] }],
     ['a job of another client', { job: [{ ...SENT_JOB, clientId: 'client-2' }] }],
     ['another currency', { settings: [buildSettings({ currency: 'CHF' })] }],
-  ])('has changed after a pull brings %s', async (_change, records) => {
+  ])('has changed after a pull delivers %s', async (_change, records) => {
     const { database } = await openSentSummaryDatabase();
     expect((await readDetailsAfterPull(database, records)).isChangedSinceSent).toBe(true);
   });
@@ -70,7 +70,7 @@ describe('an archived summary', () => {
       { client: [buildClient({ ...REMOTE_EDIT, address: 'Via Po 1' })] },
     ],
     ['a new business name', { settings: [buildSettings({ name: 'Impianti Neri' })] }],
-  ])('has not changed after a pull brings %s', async (_change, records) => {
+  ])('has not changed after a pull delivers %s', async (_change, records) => {
     const { database } = await openSentSummaryDatabase();
     expect((await readDetailsAfterPull(database, records)).isChangedSinceSent).toBe(false);
   });

@@ -56,7 +56,7 @@ describe('preparing a share', () => {
     await expect(sendSummary(database)).rejects.toThrow('summaries.missingJobs');
   });
 
-  it('refuses a summary whose jobs have all dropped out', async () => {
+  it('refuses a summary whose jobs are all deleted', async () => {
     const { database } = await openTestDatabase(buildSummaryRecords(2, { deleted: true }));
     await expect(sendSummary(database)).rejects.toThrow('summaries.noJobsTitle');
   });
@@ -145,7 +145,7 @@ describe('a completed share', () => {
     expect(listJobStatuses(database)).toEqual(['open', 'archived']);
   });
 
-  it('leaves out a job that had moved to another client', async () => {
+  it('omits a job that had moved to another client', async () => {
     const { database } = await openSummaryDatabase();
     await receiveRecords(database, { job: [buildJob({ ...REMOTE_EDIT, clientId: 'client-2' })] });
     await sendSummary(database);

@@ -6,7 +6,7 @@ import { openTestDatabase } from '../../../testing/testDatabase';
 import { completeSummaryShare, prepareSummaryShare } from '../summaryShare';
 
 export const NOW = 5000;
-/** The `updatedAt` of another device's edit, which beats every local one. */
+/** The `updatedAt` of another device's edit, which is greater than every local one. */
 export const REMOTE_EDIT = { updatedAt: 8e15 };
 /** Another device's edit that lowers "job-1" from 60.00 to 20.00. */
 export const SHORTER_HOURS = { labourEntry: [buildLabourEntry({ ...REMOTE_EDIT, minutes: 30 })] };
