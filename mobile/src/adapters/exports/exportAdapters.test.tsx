@@ -30,6 +30,11 @@ function defineIosShareTests() {
     jest.mocked(Share.open).mockResolvedValue({ success, message: '' });
 
     expect(await shareSheet.shareFile(FILE)).toBe(expectedOutcome);
+  });
+
+  it('passes the URI and disables failOnCancel', async () => {
+    jest.mocked(Share.open).mockResolvedValue({ success: true, message: '' });
+    await shareSheet.shareFile(FILE);
     expect(Share.open).toHaveBeenLastCalledWith(
       expect.objectContaining({ url: FILE.uri, failOnCancel: false }),
     );
@@ -37,8 +42,12 @@ function defineIosShareTests() {
 }
 
 function defineAndroidShareTests() {
-  it('passes the content type, and cannot tell whether the file was sent', async () => {
+  it('resolves with an unknown outcome', async () => {
     expect(await shareSheet.shareFile(FILE)).toBe('unknown');
+  });
+
+  it('passes the content type', async () => {
+    await shareSheet.shareFile(FILE);
     expect(shareAsync).toHaveBeenLastCalledWith(
       FILE.uri,
       expect.objectContaining({ mimeType: FILE.mimeType }),

@@ -16,6 +16,8 @@ const RECORDS = {
     buildLabourEntry({ id: 'labour-2', jobId: 'job-2', minutes: 60 }),
   ],
 };
+const RECORDS_WITH_ATTACHMENT = { ...RECORDS, attachment: [buildAttachment()] };
+const SELECT_NOVEMBER = ['Choose months', /^Last month/, 'Previous year', 'November 2026'];
 
 async function openClientCard(records: RecordsByEntity = RECORDS) {
   const app = await renderApp({ records });
@@ -38,7 +40,7 @@ describe('Export client', () => {
     expect(listSharedNames()).toEqual(['Work summary - Bar Centrale - 2026-11_2027-01.zip']);
   });
 
-  it('says so when the client has no jobs', async () => {
+  it('shows an error when the client has no jobs', async () => {
     await openClientCard({ client: RECORDS.client });
 
     await pressAndWaitForExport('Export client');
@@ -46,23 +48,29 @@ describe('Export client', () => {
     expect(screen.getByText('There are no jobs to export yet')).toBeOnTheScreen();
   });
 
-  it('moves the first month back with the last, and prints only that range', async () => {
-    const { adapters } = await openClientCard();
-
-    await pressElements('Choose months', /^Last month/, 'Previous year', 'November 2026');
-    await pressAndWaitForExport('PDF only');
-
+  it('moves the first month back with the last', async () => {
+    await openClientCard();
+    await pressElements(...SELECT_NOVEMBER);
     expect(screen.getByLabelText('First month: Nov 2026')).toBeOnTheScreen();
+  });
+
+  it('prints only the selected range', async () => {
+    const { adapters } = await openClientCard();
+    await pressElements(...SELECT_NOVEMBER);
+    await pressAndWaitForExport('PDF only');
     expect(adapters.pdfPrinter.printedMarkup[0]).toContain('Boiler');
     expect(adapters.pdfPrinter.printedMarkup[0]).not.toContain('Counter sockets');
   });
 
-  it('starts at the latest month, and widens to all jobs', async () => {
+  it('preselects the latest month', async () => {
     await openClientCard();
-
     await pressElements('Choose months');
     expect(screen.getByTestId('export-total')).toHaveTextContent('€60.00');
-    await pressElements('All jobs');
+  });
+
+  it('extends the range with All jobs', async () => {
+    await openClientCard();
+    await pressElements('Choose months', 'All jobs');
     expect(screen.getByTestId('export-total')).toHaveTextContent('€100.00');
   });
 
@@ -75,16 +83,16 @@ describe('Export client', () => {
     expect(listQueuedIds(getAccount().database)).toEqual([]);
   });
 
-  it('names an attachment that is not available, and waits for the answer', async () => {
-    const { listSharedNames } = await openClientCard({
-      ...RECORDS,
-      attachment: [buildAttachment()],
-    });
-
+  it('names an unavailable attachment before sharing anything', async () => {
+    const { listSharedNames } = await openClientCard(RECORDS_WITH_ATTACHMENT);
     await pressAndWaitForExport('Export client');
     expect(screen.getByText(/photo\.jpg \(Bar Centrale, Counter sockets/)).toBeOnTheScreen();
     expect(listSharedNames()).toEqual([]);
+  });
 
+  it('shares without an unavailable attachment once the user confirms', async () => {
+    const { listSharedNames } = await openClientCard(RECORDS_WITH_ATTACHMENT);
+    await pressAndWaitForExport('Export client');
     await pressAndWaitForExport('Export anyway');
     expect(listSharedNames()).toHaveLength(1);
   });

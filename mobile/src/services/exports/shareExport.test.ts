@@ -83,15 +83,24 @@ describe('sharing', () => {
     expect(task.adapters.pdfPrinter.printedMarkup[0]).toContain('Issued 1 October 2026');
   });
 
+  it.each(['completed', 'unknown', 'cancelled'] as const)(
+    'resolves with the outcome %j',
+    async (outcome) => {
+      const { task, shareSheet } = setUpTask();
+      shareSheet.outcome = outcome;
+      expect(await shareClientExport(task, SNAPSHOT, 'pdf')).toBe(outcome);
+    },
+  );
+
   it.each([
     ['completed', 1],
     ['unknown', 1],
     ['cancelled', 0],
-  ] as const)('passes on the outcome %j and keeps %d file', async (outcome, expectedFileCount) => {
+  ] as const)('with the outcome %j keeps %d file', async (outcome, expectedFileCount) => {
     const { task, shareSheet, listCachedUris } = setUpTask();
     shareSheet.outcome = outcome;
 
-    expect(await shareClientExport(task, SNAPSHOT, 'pdf')).toBe(outcome);
+    await shareClientExport(task, SNAPSHOT, 'pdf');
     expect(listCachedUris()).toHaveLength(expectedFileCount);
   });
 
@@ -111,14 +120,19 @@ describe('sharing', () => {
 });
 
 describe('an attachment that cannot be downloaded', () => {
+  it('is reported with its reason', async () => {
+    const { task } = setUpTask({ unavailableId: 'before' });
+    await shareClientExport(task, SNAPSHOT, 'zip');
+    expect(task.confirmMissingAttachments.mock.lastCall).toMatchObject([
+      [{ attachment: { id: 'before' }, reason: 'offline' }],
+    ]);
+  });
+
   it('stops the export if the user declines', async () => {
     const { task, shareSheet } = setUpTask({ unavailableId: 'before' });
     task.confirmMissingAttachments.mockResolvedValue(false);
 
     expect(await shareClientExport(task, SNAPSHOT, 'zip')).toBe('cancelled');
-    expect(task.confirmMissingAttachments.mock.lastCall).toMatchObject([
-      [{ attachment: { id: 'before' }, reason: 'offline' }],
-    ]);
     expect(shareSheet.sharedFiles).toEqual([]);
   });
 
@@ -136,7 +150,7 @@ describe('an attachment that cannot be downloaded', () => {
     );
   });
 
-  it('does not hold up a PDF', async () => {
+  it('does not block a PDF', async () => {
     const { task } = setUpTask({ unavailableId: 'before' });
 
     expect(await shareClientExport(task, SNAPSHOT, 'pdf')).toBe('completed');
