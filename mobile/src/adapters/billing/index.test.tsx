@@ -1,4 +1,4 @@
-import { createBillingAdapters } from '.';
+import { createStoreBilling } from '.';
 
 const mockModule = {
   getPrice: jest.fn(),
@@ -12,7 +12,7 @@ jest.mock('expo', () => ({
   requireNativeModule: (name: string) => ({ StoreBilling: mockModule })[name],
 }));
 
-const { billing } = createBillingAdapters();
+const billing = createStoreBilling();
 
 beforeEach(() => Object.values(mockModule).forEach((method) => method.mockReset()));
 

@@ -21,17 +21,13 @@ export interface Billing {
   subscribe(listener: () => void): () => void;
 }
 
-export interface BillingAdapters {
-  billing: Billing;
-}
-
-export function createBillingAdapters(): BillingAdapters {
+export function createStoreBilling(): Billing {
   const nativeModule = getStoreBillingModule();
   const getPrice = () => nativeModule.getPrice(PRO_PRODUCT_ID);
   /** Offline, an empty store cache also reads as not owned. A price query rejects then. */
   const checkStoreReachable = getPrice;
 
-  const billing: Billing = {
+  return {
     getPrice,
     async isOwned() {
       const isOwned = await nativeModule.isOwned(PRO_PRODUCT_ID);
@@ -49,5 +45,4 @@ export function createBillingAdapters(): BillingAdapters {
       return () => subscription.remove();
     },
   };
-  return { billing };
 }
