@@ -11,7 +11,7 @@ import type { EditorSectionProps } from '../jobEditor/sectionProps';
 import { editorStore } from './editorStore';
 import { useAttachmentList } from './useAttachmentList';
 
-export type AttachmentSource = 'photo' | 'scan' | 'library' | 'file';
+type AttachmentSource = 'photo' | 'scan' | 'library' | 'file';
 
 export function useAttachmentsSection(editor: EditorSectionProps) {
   const { form } = editor;

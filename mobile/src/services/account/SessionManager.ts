@@ -10,7 +10,7 @@ import { createSessionRepository } from '../../repositories/sessionRepository';
 import { translateApiErrors } from './accountErrors';
 import { openAccount, type Account } from './openAccount';
 
-export type SessionState =
+type SessionState =
   | { status: 'opening' }
   | { status: 'signedOut' }
   | { status: 'signedIn'; account: Account }

@@ -4,7 +4,7 @@ import { buildJobSearchIndex, searchJobs, type JobSearchIndex } from '../jobs/jo
 import { isMonthInRange } from '../summaries/monthRanges';
 import { listSummaryOverviews, type WorkOverview } from '../summaries/summaryOverviews';
 
-export interface ArchiveIndex {
+interface ArchiveIndex {
   summaries: readonly { overview: WorkOverview; clientText: string }[];
   jobs: JobSearchIndex;
 }

@@ -2,7 +2,7 @@ import type { Tables } from '../../stores/recordStore';
 import { hasFailedUpload } from '../sync/pendingChanges';
 
 /** The file is on this device in every status but `remote`. */
-export type FileStatus = 'unsaved' | 'uploadPending' | 'uploadFailed' | 'uploaded' | 'remote';
+type FileStatus = 'unsaved' | 'uploadPending' | 'uploadFailed' | 'uploaded' | 'remote';
 
 export function getFileStatus(tables: Tables, attachmentId: string): FileStatus {
   const attachment = tables.attachment.get(attachmentId);

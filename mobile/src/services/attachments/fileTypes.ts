@@ -6,7 +6,7 @@ export const FILE_TYPES = {
   jpeg: { mime: 'image/jpeg', extension: 'jpg' },
 } as const;
 
-export type FileFormat = keyof typeof FILE_TYPES;
+type FileFormat = keyof typeof FILE_TYPES;
 
 /** PDF readers accept the signature anywhere in this many leading bytes. */
 export const HEADER_BYTE_COUNT = 1024;

@@ -7,7 +7,7 @@ const BASE_TIMEOUT_MS = 15_000;
 /** 128 kbit/s. */
 const MIN_BYTES_PER_MS = 16;
 
-export function calculateTransferTimeout(sizeBytes: number): number {
+function calculateTransferTimeout(sizeBytes: number): number {
   return BASE_TIMEOUT_MS + Math.ceil(sizeBytes / MIN_BYTES_PER_MS);
 }
 

@@ -9,7 +9,7 @@ import { loadJobDetails, type JobDetails } from '../jobs/jobDetails';
 export type MonthRange = Pick<Summary, 'fromMonth' | 'toMonth'>;
 
 /** Selects what one client's document covers. A `Summary` is one. */
-export interface DocumentScope extends MonthRange {
+interface DocumentScope extends MonthRange {
   clientId: string;
   jobIds: readonly string[];
 }

@@ -14,7 +14,7 @@ import { buildPageFooterRule, PDF_STYLES } from './pdfStyles';
 /** A longer job may break across pages: moving it whole would leave much of a page empty. */
 const MAX_UNBROKEN_JOB = { lineCount: 8, descriptionLength: 400 };
 
-export interface PdfOptions {
+interface PdfOptions {
   issueDate: string;
   /** From `PdfPrinter.loadStyles`. */
   printerStyles: string;

@@ -18,7 +18,7 @@ export interface TableColumn<Key extends string> {
   isCentered?: boolean;
 }
 
-export type TableRow<Key extends string> = Partial<Record<Key, CellValue>>;
+type TableRow<Key extends string> = Partial<Record<Key, CellValue>>;
 
 interface Table<Key extends string> {
   sheetName: string;

@@ -16,7 +16,7 @@ import {
   type MonthRange,
 } from '../documents/documentSnapshot';
 
-export interface ClientJobs {
+interface ClientJobs {
   id: string;
   /** Empty while the client's record has not arrived. */
   name: string;

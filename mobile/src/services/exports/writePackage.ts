@@ -10,7 +10,7 @@ import { writeFile } from './writeFile';
 import { writeZip, type ZipFile } from './zipWriter';
 
 /** jszip writes no ZIP64, so a package ends at 4 GiB and 65,535 entries, documents included. */
-export const PACKAGE_LIMITS = { attachmentBytes: 4e9, attachmentCount: 60_000 };
+const PACKAGE_LIMITS = { attachmentBytes: 4e9, attachmentCount: 60_000 };
 
 const PROGRESS_INTERVAL_MS = 50;
 

@@ -9,7 +9,7 @@ import { hashSentContent, listSentJobIds } from './sentContent';
 import { getSummary, readSummaryDetails } from './summaryDetails';
 import { archiveSentSummary } from './summaryLifecycle';
 
-export interface PreparedShare {
+interface PreparedShare {
   summaryId: string;
   snapshot: DocumentSnapshot;
   /** Sharing an archived summary again sends a copy, and changes no record. */
