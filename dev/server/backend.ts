@@ -5,7 +5,7 @@ import {
   type Dependencies,
   type Repositories,
 } from '@mastrino/server';
-import { InMemoryDatabase } from './inMemory/inMemoryDatabase';
+import { InMemoryDatabase } from './inMemory/InMemoryDatabase';
 import { createInMemoryRepositories } from './inMemory/inMemoryRepositories';
 
 /** A set of repositories, with the writes that only development needs. */

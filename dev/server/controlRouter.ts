@@ -3,7 +3,7 @@ import { json, Router } from 'express';
 import { z } from 'zod';
 import type { Backend } from './backend';
 import { switchesSchema, trialRequestSchema, type Switches } from './controlProtocol';
-import type { FakeMailer } from './fakeMailer';
+import type { FakeMailer } from './FakeMailer';
 
 /** The routes behind the preview's panel. `:account` is a user id or an e-mail address. */
 export function createControlRouter(

@@ -15,7 +15,7 @@ import { applySwitches } from './applySwitches';
 import { createInMemoryBackend, openSqlBackend, type Backend } from './backend';
 import type { Switches } from './controlProtocol';
 import { createControlRouter } from './controlRouter';
-import { FakeMailer } from './fakeMailer';
+import { FakeMailer } from './FakeMailer';
 import { createInMemoryMediaStorage } from './inMemory/inMemoryMediaStorage';
 
 const LOCAL_ORIGIN = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;

@@ -1,4 +1,4 @@
-import { buildClientOp, expectError, TestClient } from './testing/testClient';
+import { buildClientOp, expectError, TestClient } from './testing/TestClient';
 import type { TestDatabase } from './testing/testDatabase';
 import {
   runConcurrently,

@@ -3,7 +3,7 @@ import helmet from 'helmet';
 import { createAuthRouter } from './auth/authRouter';
 import { requireSession } from './auth/requireSession';
 import type { Dependencies } from './dependencies';
-import { ApiError } from './http/apiError';
+import { ApiError } from './http/ApiError';
 import { handleErrors } from './http/errorHandler';
 import { logRequests } from './http/requestLog';
 import { createMediaRouter } from './media/mediaRouter';

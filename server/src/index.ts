@@ -6,7 +6,7 @@ export { openDatabase, type Database } from './database/database';
 export { migrateDatabase } from './database/migrate';
 export { createSqlRepositories } from './database/sqlRepositories';
 export type { Dependencies, Repositories } from './dependencies';
-export { ApiError } from './http/apiError';
+export { ApiError } from './http/ApiError';
 export { handleErrors } from './http/errorHandler';
 export { startHttpServer } from './http/httpServer';
 export { parseRequest } from './http/validation';

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { buildClientOp, TestClient } from './testing/testClient';
+import { buildClientOp, TestClient } from './testing/TestClient';
 import { createEmptyDatabase, type TestDatabase } from './testing/testDatabase';
 import {
   runConcurrently,

@@ -1,5 +1,5 @@
 import { createBackup, restoreBackup } from './testing/backup';
-import { buildClientOp, type TestClient } from './testing/testClient';
+import { buildClientOp, type TestClient } from './testing/TestClient';
 import { setUpDatabase, setUpDirectory, setUpServer } from './testing/testServer';
 
 const BACKED_UP_OP = buildClientOp({ id: 'before-backup' });

@@ -4,7 +4,7 @@
 // 3. rules/ reads phrases from left to right. Add a phrasing there.
 // 4. review/ rejects phrases that their context makes doubtful. Stop a false match there.
 // 5. segments.ts turns the remaining words into notes.
-import { Cursor } from './cursor';
+import { Cursor } from './Cursor';
 import type { Phrase } from './phrase';
 import {
   rejectConflictingValues,

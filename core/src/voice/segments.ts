@@ -1,4 +1,4 @@
-import type { Cursor } from './cursor';
+import type { Cursor } from './Cursor';
 import type { Phrase, Span } from './phrase';
 import { consistsOf, getGapBefore } from './review/spans';
 import { isClauseEnd } from './tokenizer';

@@ -1,5 +1,5 @@
 import type { AuthRepository } from '@mastrino/server';
-import type { InMemoryDatabase } from './inMemoryDatabase';
+import type { InMemoryDatabase } from './InMemoryDatabase';
 
 export function createInMemoryAuthRepository(database: InMemoryDatabase): AuthRepository {
   function findUser(email: string) {

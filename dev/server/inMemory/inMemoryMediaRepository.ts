@@ -7,7 +7,7 @@ import {
   type Account,
   type InMemoryDatabase,
   type RecordRow,
-} from './inMemoryDatabase';
+} from './InMemoryDatabase';
 
 function hasExpiredFile(account: Account, attachment: RecordRow, cutoff: number): boolean {
   const isExpired = ({ deletedAt }: RecordRow) => deletedAt !== undefined && deletedAt <= cutoff;

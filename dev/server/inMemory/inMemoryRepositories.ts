@@ -1,7 +1,7 @@
 import type { Repositories } from '@mastrino/server';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { createInMemoryAuthRepository } from './inMemoryAuthRepository';
-import { InMemoryDatabase } from './inMemoryDatabase';
+import { InMemoryDatabase } from './InMemoryDatabase';
 import { createInMemoryMediaRepository } from './inMemoryMediaRepository';
 import { createInMemorySyncRepository } from './inMemorySyncRepository';
 

@@ -7,7 +7,7 @@ import {
   writeRow,
   type InMemoryDatabase,
   type RecordRow,
-} from './inMemoryDatabase';
+} from './InMemoryDatabase';
 
 function convertToRow({ entity, record }: RecordChange, now: number) {
   return {

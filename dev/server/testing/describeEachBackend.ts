@@ -1,5 +1,5 @@
 import { setUpServer, TestClient, type TestServer } from '@mastrino/server/testing/harness';
-import { FakeMailer } from '../fakeMailer';
+import { FakeMailer } from '../FakeMailer';
 import { createInMemoryMediaStorage } from '../inMemory/inMemoryMediaStorage';
 import { createInMemoryRepositories } from '../inMemory/inMemoryRepositories';
 

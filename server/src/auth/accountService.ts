@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Credentials, SessionResponse } from '@mastrino/core';
 import type { Dependencies } from '../dependencies';
-import { ApiError, createSessionExpiredError } from '../http/apiError';
+import { ApiError, createSessionExpiredError } from '../http/ApiError';
 import type { User } from './authRepository';
 import { hashPassword, verifyPassword } from './passwordHash';
 import { createRateLimit, type Attempt } from './rateLimit';

@@ -7,7 +7,7 @@ import {
   type SessionResponse,
 } from '@mastrino/core';
 import type { Dependencies } from '../dependencies';
-import { ApiError } from '../http/apiError';
+import { ApiError } from '../http/ApiError';
 import { MINUTE_MS } from '../time';
 import { hashPassword, verifyPassword } from './passwordHash';
 import { createRateLimit } from './rateLimit';

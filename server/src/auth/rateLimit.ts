@@ -1,5 +1,5 @@
 import type { RateLimiterAbstract, RateLimiterRes } from 'rate-limiter-flexible';
-import { ApiError } from '../http/apiError';
+import { ApiError } from '../http/ApiError';
 import { computeSha256 } from '../sha256';
 
 export type RateLimiterFactory = (options: {

@@ -1,6 +1,6 @@
 import type { RequestHandler } from 'express';
 import type { Dependencies } from '../dependencies';
-import { createSessionExpiredError } from '../http/apiError';
+import { createSessionExpiredError } from '../http/ApiError';
 import { createSessionService } from './sessionService';
 
 declare module 'express-serve-static-core' {

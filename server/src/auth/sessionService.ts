@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { SessionResponse } from '@mastrino/core';
 import type { Dependencies } from '../dependencies';
-import { ApiError, createSessionExpiredError } from '../http/apiError';
+import { ApiError, createSessionExpiredError } from '../http/ApiError';
 import { computeSha256 } from '../sha256';
 import { DAY_MS } from '../time';
 import type { User } from './authRepository';

@@ -9,7 +9,7 @@ import {
   type QueryResultRow,
 } from 'pg';
 import type { Logger } from 'pino';
-import { ApiError } from '../http/apiError';
+import { ApiError } from '../http/ApiError';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const QUERY_TIMEOUT_MS = 30_000;

@@ -2,7 +2,7 @@ import { API_ERROR_STATUSES, type ApiErrorResponse } from '@mastrino/core';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { ApiError } from './apiError';
+import { ApiError } from './ApiError';
 
 /** A client error raised by Express or its body parser. */
 const expressErrorSchema = z.object({

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { ApiError } from './apiError';
+import { ApiError } from './ApiError';
 
 const MAX_REPORTED_ISSUES = 3;
 

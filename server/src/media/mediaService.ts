@@ -1,6 +1,6 @@
 import { idSchema, LIMITS } from '@mastrino/core';
 import type { Dependencies } from '../dependencies';
-import { ApiError, createSessionExpiredError } from '../http/apiError';
+import { ApiError, createSessionExpiredError } from '../http/ApiError';
 import { computeSha256 } from '../sha256';
 import type { FileKey, StoredFile } from './mediaStorage';
 

@@ -1,5 +1,5 @@
 import { openDatabase } from '../database/database';
-import { expectError } from '../testing/testClient';
+import { expectError } from '../testing/TestClient';
 import { setUpDatabase, setUpDirectory, setUpServer } from '../testing/testServer';
 import { openDiskMediaStorage } from './diskMediaStorage';
 import { reconcileRemoteKeys } from './reconcileRemoteKeys';

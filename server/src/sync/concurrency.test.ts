@@ -1,4 +1,4 @@
-import { buildClientOp, TestClient } from '../testing/testClient';
+import { buildClientOp, TestClient } from '../testing/TestClient';
 import {
   runConcurrently,
   setUpDatabase,

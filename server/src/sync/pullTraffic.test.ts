@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import { gunzipSync } from 'node:zlib';
 import { LIMITS, type PullResponse } from '@mastrino/core';
 import { generateRecords } from '../testing/generateRecords';
-import { buildClientOp, type TestClient } from '../testing/testClient';
+import { buildClientOp, type TestClient } from '../testing/TestClient';
 import { setUpServer, type TestServer } from '../testing/testServer';
 
 const BYTES_IN_15_S_AT_256_KBPS = (15 * 256_000) / 8;

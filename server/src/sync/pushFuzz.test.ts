@@ -1,7 +1,7 @@
 import { syncOpSchema } from '@mastrino/core';
 import * as builders from '@mastrino/core/testing';
 import fc from 'fast-check';
-import { buildClientOp, buildOp, TestClient } from '../testing/testClient';
+import { buildClientOp, buildOp, TestClient } from '../testing/TestClient';
 import { setUpServer, type TestServer } from '../testing/testServer';
 
 const PARAMETERS = {

@@ -1,6 +1,6 @@
 import type { PullResponse, PushResponse, RecordChange } from '@mastrino/core';
 import type { Dependencies } from '../dependencies';
-import { createSessionExpiredError } from '../http/apiError';
+import { createSessionExpiredError } from '../http/ApiError';
 import type { PageLimits } from './syncRepository';
 import { validateOps } from './validateOps';
 

@@ -2,5 +2,5 @@
 // Unlike ./index.ts, it depends on Jest's globals.
 export { DAY_MS, MINUTE_MS } from '../time';
 export * from './backup';
-export * from './testClient';
+export * from './TestClient';
 export * from './testServer';

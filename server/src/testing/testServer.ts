@@ -12,7 +12,7 @@ import { createLogger } from '../logger';
 import { runMaintenance } from '../maintenance';
 import { openDiskMediaStorage } from '../media/diskMediaStorage';
 import { startServerProcess, type ServerProcess } from './serverProcess';
-import { TestClient } from './testClient';
+import { TestClient } from './TestClient';
 import { createTestDatabase, type TestDatabase } from './testDatabase';
 
 /** What the `setUp…` functions open is closed after the test file, in reverse order. */

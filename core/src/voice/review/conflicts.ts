@@ -1,5 +1,5 @@
 // Checks that compare the phrases of the whole text with each other.
-import type { Cursor } from '../cursor';
+import type { Cursor } from '../Cursor';
 import type { Phrase } from '../phrase';
 import { getHead, isSentenceEnd } from './spans';
 

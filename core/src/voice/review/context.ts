@@ -1,5 +1,5 @@
 // The words around a phrase can show that it is not to be billed.
-import type { Cursor } from '../cursor';
+import type { Cursor } from '../Cursor';
 import { isUnpricedMaterial, type Phrase, type Span } from '../phrase';
 import type { Term } from '../vocabulary/types';
 import {

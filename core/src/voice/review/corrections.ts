@@ -1,4 +1,4 @@
-import type { Cursor } from '../cursor';
+import type { Cursor } from '../Cursor';
 import { convertToNote, type Phrase, type Span } from '../phrase';
 import { isAtNumeral } from '../rules/lookahead';
 import type { Term } from '../vocabulary/types';

@@ -1,5 +1,5 @@
 // Searches in the words between phrases.
-import type { Cursor } from '../cursor';
+import type { Cursor } from '../Cursor';
 import type { Span } from '../phrase';
 import { isClauseEnd, type Token } from '../tokenizer';
 import type { Term } from '../vocabulary/types';

@@ -1,5 +1,5 @@
 // A number that no rule has read, right beside a phrase, shows that the phrase is incomplete.
-import type { Cursor } from '../cursor';
+import type { Cursor } from '../Cursor';
 import { convertToNote, isUnpricedMaterial, type Phrase, type Span } from '../phrase';
 import { isAtNumeral } from '../rules/lookahead';
 import { isAttached } from '../tokenizer';

@@ -1,4 +1,4 @@
-import type { Cursor } from '../cursor';
+import type { Cursor } from '../Cursor';
 import type { SpokenNumber } from '../numbers/spokenNumber';
 import { readBareNumber, readTrailingNumber } from './bareNumber';
 import { readTrailingFraction } from './count';

@@ -1,5 +1,5 @@
 // A number with no unit after it can run into the number of the next phrase: "rate forty two hours".
-import type { Cursor } from '../cursor';
+import type { Cursor } from '../Cursor';
 import { parseSpokenNumber, type SpokenNumber } from '../numbers/spokenNumber';
 import { ITALIAN_NUMBER_WORDS } from '../vocabulary/numberWords';
 import { readCount } from './count';

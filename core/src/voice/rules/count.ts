@@ -1,4 +1,4 @@
-import type { Cursor } from '../cursor';
+import type { Cursor } from '../Cursor';
 import { readPackage } from './unit';
 
 export function readFraction(cursor: Cursor): number | undefined {

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import type { Cursor } from '../cursor';
+import type { Cursor } from '../Cursor';
 import type { SpokenNumber } from '../numbers/spokenNumber';
 import { isAttached } from '../tokenizer';
 import { acceptPerHour, readMoney, skipLinks } from './amount';

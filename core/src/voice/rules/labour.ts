@@ -1,4 +1,4 @@
-import type { Cursor } from '../cursor';
+import type { Cursor } from '../Cursor';
 import { NOTE, type PhraseContent, type Span } from '../phrase';
 import { readMoney, skipLinks } from './amount';
 import { readDuration } from './duration';

@@ -1,5 +1,5 @@
 // Tests of what comes next. They decide which phrase a number belongs to, and consume nothing.
-import type { Cursor } from '../cursor';
+import type { Cursor } from '../Cursor';
 import { isAttached } from '../tokenizer';
 import type { Term } from '../vocabulary/types';
 

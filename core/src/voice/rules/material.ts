@@ -1,4 +1,4 @@
-import type { Cursor } from '../cursor';
+import type { Cursor } from '../Cursor';
 import { NOTE, type PhraseContent } from '../phrase';
 import type { VoiceMaterialLine } from '../types';
 import { readCount, readTrailingFraction } from './count';

@@ -1,4 +1,4 @@
-import type { Cursor } from '../cursor';
+import type { Cursor } from '../Cursor';
 import type { Span } from '../phrase';
 import { isClauseEnd, matchTerm } from '../tokenizer';
 import { readCount, readFraction } from './count';

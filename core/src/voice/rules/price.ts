@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { normalizeSearchText } from '../../input/text';
-import type { Cursor } from '../cursor';
+import type { Cursor } from '../Cursor';
 import type { VoiceMaterialLine } from '../types';
 import { acceptPerHour, readExpectedMoney, readMoney, skipLinks } from './amount';
 import { readDiscount } from './discount';

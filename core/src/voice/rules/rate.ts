@@ -1,4 +1,4 @@
-import type { Cursor } from '../cursor';
+import type { Cursor } from '../Cursor';
 import type { PhraseContent } from '../phrase';
 import { acceptPerHour, readExpectedMoney, skipLinks } from './amount';
 

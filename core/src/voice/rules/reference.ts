@@ -1,5 +1,5 @@
 // Numbers that are no part of the job's value: times, dates, addresses, phone numbers.
-import type { Cursor } from '../cursor';
+import type { Cursor } from '../Cursor';
 import { NOTE, type PhraseContent } from '../phrase';
 import { acceptPerHour, readMoney, readPercentage } from './amount';
 import { acceptPricedName } from './bareNumber';

@@ -1,4 +1,4 @@
-import type { Cursor } from '../cursor';
+import type { Cursor } from '../Cursor';
 import type { Phrase, PhraseContent } from '../phrase';
 import { matchTerm } from '../tokenizer';
 import { readDiscount } from './discount';

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '../../input/text';
-import { Cursor } from '../cursor';
+import { Cursor } from '../Cursor';
 import { matchTerm } from '../tokenizer';
 
 /** Reads a unit of measure as its symbol. */

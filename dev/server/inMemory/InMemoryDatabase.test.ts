@@ -1,5 +1,5 @@
 import { buildClientOp, setUpServer } from '@mastrino/server/testing/harness';
-import { InMemoryDatabase } from './inMemoryDatabase';
+import { InMemoryDatabase } from './InMemoryDatabase';
 import { createInMemoryRepositories } from './inMemoryRepositories';
 
 test('restoring a backup discards the writes made after it', async () => {
