@@ -1,12 +1,14 @@
-import { buildClientOp, expectError, TestClient } from './testing/TestClient';
-import type { TestDatabase } from './testing/testDatabase';
 import {
+  buildClientOp,
+  expectError,
   runConcurrently,
   setUpDatabase,
   setUpServer,
+  TestClient,
   waitUntil,
+  type TestDatabase,
   type TestServer,
-} from './testing/testServer';
+} from './testing/harness';
 
 let database: TestDatabase;
 let server: TestServer;

@@ -1,15 +1,17 @@
 import { once } from 'node:events';
-import { buildClientOp, TestClient } from './testing/TestClient';
-import { createEmptyDatabase, type TestDatabase } from './testing/testDatabase';
 import {
+  buildClientOp,
+  createEmptyDatabase,
   runConcurrently,
   setUpDatabase,
   setUpDirectory,
   setUpServer,
   setUpServerProcess,
+  TestClient,
   waitForPartialFiles,
   waitUntil,
-} from './testing/testServer';
+  type TestDatabase,
+} from './testing/harness';
 
 let database: TestDatabase;
 

@@ -1,5 +1,5 @@
 import { scheduleMaintenance } from './maintenance';
-import { setUpDatabase, setUpServer } from './testing/testServer';
+import { setUpDatabase, setUpServer } from './testing/harness';
 import { DAY_MS } from './time';
 
 test('deletes expired sessions, reset codes and rate limit counters', async () => {

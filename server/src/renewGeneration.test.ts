@@ -1,6 +1,12 @@
-import { createBackup, restoreBackup } from './testing/backup';
-import { buildClientOp, type TestClient } from './testing/TestClient';
-import { setUpDatabase, setUpDirectory, setUpServer } from './testing/testServer';
+import {
+  buildClientOp,
+  createBackup,
+  restoreBackup,
+  setUpDatabase,
+  setUpDirectory,
+  setUpServer,
+  type TestClient,
+} from './testing/harness';
 
 const BACKED_UP_OP = buildClientOp({ id: 'before-backup' });
 const LOST_OP = buildClientOp({ id: 'after-backup' });

@@ -1,11 +1,13 @@
-import { buildClientOp, expectError, TestClient } from '../testing/TestClient';
 import {
+  buildClientOp,
+  expectError,
   runConcurrently,
   setUpDatabase,
   setUpServer,
   setUpServerProcess,
+  TestClient,
   waitUntil,
-} from '../testing/testServer';
+} from '../testing/harness';
 
 test('/health follows the database', async () => {
   const database = await setUpDatabase();

@@ -2,9 +2,13 @@ import { cp, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { recordSchemas } from '@mastrino/core';
 import { openDiskMediaStorage } from '../media/diskMediaStorage';
-import { TestClient } from '../testing/TestClient';
-import { createEmptyDatabase } from '../testing/testDatabase';
-import { setUpDatabase, setUpDirectory, setUpServer } from '../testing/testServer';
+import {
+  createEmptyDatabase,
+  setUpDatabase,
+  setUpDirectory,
+  setUpServer,
+  TestClient,
+} from '../testing/harness';
 import expected from './fixtures/0001/expected.json';
 import { migrateDatabase } from './migrate';
 

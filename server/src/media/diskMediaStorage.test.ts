@@ -2,7 +2,7 @@ import { readdir, stat, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { PassThrough, Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
-import { setUpDirectory, waitForPartialFiles, waitUntil } from '../testing/testServer';
+import { setUpDirectory, waitForPartialFiles, waitUntil } from '../testing/harness';
 import { openDiskMediaStorage } from './diskMediaStorage';
 import type { MediaStorage } from './mediaStorage';
 

@@ -1,6 +1,5 @@
 import { openDatabase } from '../database/database';
-import { expectError } from '../testing/TestClient';
-import { setUpDatabase, setUpDirectory, setUpServer } from '../testing/testServer';
+import { expectError, setUpDatabase, setUpDirectory, setUpServer } from '../testing/harness';
 import { openDiskMediaStorage } from './diskMediaStorage';
 import { reconcileRemoteKeys } from './reconcileRemoteKeys';
 

@@ -1,10 +1,11 @@
-import { buildClientOp, TestClient } from '../testing/TestClient';
 import {
+  buildClientOp,
   runConcurrently,
   setUpDatabase,
   setUpServer,
   setUpServerProcess,
-} from '../testing/testServer';
+  TestClient,
+} from '../testing/harness';
 
 test('pulls miss no record while devices push through two server processes', async () => {
   const [writerCount, pushCount, batchSize] = [6, 30, 20];

@@ -4,8 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import { gunzipSync } from 'node:zlib';
 import { LIMITS, type PullResponse } from '@mastrino/core';
 import { generateRecords } from '../testing/generateRecords';
-import { buildClientOp, type TestClient } from '../testing/TestClient';
-import { setUpServer, type TestServer } from '../testing/testServer';
+import { buildClientOp, setUpServer, type TestClient, type TestServer } from '../testing/harness';
 
 const BYTES_IN_15_S_AT_256_KBPS = (15 * 256_000) / 8;
 

@@ -1,8 +1,13 @@
 import { syncOpSchema } from '@mastrino/core';
 import * as builders from '@mastrino/core/testing';
 import fc from 'fast-check';
-import { buildClientOp, buildOp, TestClient } from '../testing/TestClient';
-import { setUpServer, type TestServer } from '../testing/testServer';
+import {
+  buildClientOp,
+  buildOp,
+  setUpServer,
+  TestClient,
+  type TestServer,
+} from '../testing/harness';
 
 const PARAMETERS = {
   seed: Number(process.env.FUZZ_SEED ?? 1),

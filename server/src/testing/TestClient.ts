@@ -1,41 +1,22 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { request, type ClientRequest } from 'node:http';
 import {
-  API_ERROR_STATUSES,
   MAX_OPS_PER_PUSH,
-  type ApiErrorCode,
   type Attachment,
-  type Client,
-  type Entity,
   type PullResponse,
   type PushResponse,
-  type RecordByEntity,
   type RecordChange,
   type SessionResponse,
   type UploadResponse,
 } from '@mastrino/core';
-import { buildAttachment, buildClient } from '@mastrino/core/testing';
+import { buildAttachment } from '@mastrino/core/testing';
+import { buildOp } from './opBuilders';
 
 export interface TestResponse<Body = unknown> {
   status: number;
   headers: Headers;
   /** Parsed JSON, or a Buffer for any other media type. */
   body: Body;
-}
-
-export function buildOp<E extends Entity>(entity: E, record: RecordByEntity[E]) {
-  return { entity, id: record.id, op: record.deleted ? 'delete' : 'upsert', record };
-}
-
-export function buildClientOp(overrides: Partial<Client> = {}) {
-  return buildOp('client', buildClient(overrides));
-}
-
-export function expectError(response: TestResponse, code: ApiErrorCode, messagePart = ''): void {
-  expect({ status: response.status, body: response.body }).toEqual({
-    status: API_ERROR_STATUSES[code],
-    body: { code, message: expect.stringContaining(messagePart) },
-  });
 }
 
 /** One device's view of the API. Each instance starts with credentials of its own. */

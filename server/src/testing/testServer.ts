@@ -1,7 +1,6 @@
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout } from 'node:timers/promises';
 import { createApp } from '../app';
 import { MIN_PASSWORD_HASH_COST } from '../auth/passwordHash';
 import { openDatabase } from '../database/database';
@@ -51,7 +50,7 @@ async function setUpSqlRepositories(logger: Dependencies['logger'], databaseUrl?
   return createSqlRepositories(database);
 }
 
-export type TestServerOptions = Partial<Dependencies> & { databaseUrl?: string };
+type TestServerOptions = Partial<Dependencies> & { databaseUrl?: string };
 export type TestServer = Awaited<ReturnType<typeof setUpServer>>;
 
 /** Runs the app in this process with a manual clock; by default on a new database and directory. */
@@ -85,21 +84,4 @@ export async function setUpServer({ databaseUrl, ...overrides }: TestServerOptio
       return file !== undefined;
     },
   };
-}
-
-/** Polls until `condition` holds. The test's own timeout ends the wait otherwise. */
-export async function waitUntil(condition: () => boolean | Promise<boolean>): Promise<void> {
-  while (!(await condition())) await setTimeout(10, undefined, { ref: false });
-}
-
-export function waitForPartialFiles(mediaDirectory: string, fileCount: number): Promise<void> {
-  const partialDirectory = join(mediaDirectory, 'partial');
-  return waitUntil(async () => (await readdir(partialDirectory)).length === fileCount);
-}
-
-export function runConcurrently<T>(
-  count: number,
-  task: (index: number) => Promise<T>,
-): Promise<T[]> {
-  return Promise.all(Array.from({ length: count }, (_, index) => task(index)));
 }
