@@ -3,7 +3,7 @@ export type { DecimalMark } from './input/decimal';
 export * from './input/duration';
 export * from './input/identifiers';
 export * from './input/numbers';
-export type { InputErrorCode, ParseResult } from './input/parseResult';
+export type { ParseResult } from './input/parseResult';
 export * from './input/text';
 export * from './pricing/discount';
 export * from './pricing/jobTotals';

@@ -12,4 +12,6 @@ export const switchesSchema = z.strictObject({
 
 export type Switches = z.infer<typeof switchesSchema>;
 
+export const DEFAULT_SWITCHES: Switches = { delayMs: 0, isOffline: false, isRefusing: false };
+
 export const trialRequestSchema = z.object({ trialStartedAt: z.int().min(0) });

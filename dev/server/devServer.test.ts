@@ -5,6 +5,7 @@ import {
   TestClient,
 } from '@mastrino/server/testing/harness';
 import { Router } from 'express';
+import { DEFAULT_SWITCHES } from './controlProtocol';
 import { startDevServer, type DevServer } from './devServer';
 
 const extraRouter = Router().get('/extra', (_request, response) => response.sendStatus(204));
@@ -23,7 +24,7 @@ describe.each([
   afterAll(() => server.close());
 
   beforeEach(async () => {
-    Object.assign(server.switches, { delayMs: 0, isOffline: false, isRefusing: false });
+    Object.assign(server.switches, DEFAULT_SWITCHES);
     client = await new TestClient(server.url).createAccount();
   });
 

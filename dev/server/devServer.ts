@@ -6,23 +6,19 @@ import {
   MIN_PASSWORD_HASH_COST,
   openDiskMediaStorage,
   startHttpServer,
-  type Dependencies,
-  type MediaStorage,
 } from '@mastrino/server';
 import cors from 'cors';
 import express, { type Router } from 'express';
 import { applySwitches } from './applySwitches';
 import { createInMemoryBackend, openSqlBackend, type Backend } from './backend';
-import type { Switches } from './controlProtocol';
+import { DEFAULT_SWITCHES, type Switches } from './controlProtocol';
 import { createControlRouter } from './controlRouter';
 import { FakeMailer } from './FakeMailer';
 import { createInMemoryMediaStorage } from './inMemory/inMemoryMediaStorage';
 
 const LOCAL_ORIGIN = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
-export interface DevServerOptions extends Partial<
-  Pick<Dependencies, 'logger' | 'getNow' | 'passwordHashCost'>
-> {
+interface DevServerOptions {
   /** The default, 0, takes a free port. */
   port?: number;
   /** Loopback by default: the /dev routes have no authentication. */
@@ -37,8 +33,6 @@ export interface DevServerOptions extends Partial<
 
 export interface DevServer extends Backend {
   url: string;
-  port: number;
-  mediaStorage: MediaStorage;
   mailer: FakeMailer;
   /** Mutable. */
   switches: Switches;
@@ -51,23 +45,21 @@ export async function startDevServer({
   databaseUrl,
   mediaDirectory,
   routers = [],
-  logger = createLogger('error', process.stderr),
-  getNow = () => Date.now(),
-  passwordHashCost = MIN_PASSWORD_HASH_COST,
 }: DevServerOptions = {}): Promise<DevServer> {
+  const logger = createLogger('error', process.stderr);
   const mediaStorage = mediaDirectory
     ? await openDiskMediaStorage(mediaDirectory)
     : createInMemoryMediaStorage();
   const backend = databaseUrl ? await openSqlBackend(databaseUrl, logger) : createInMemoryBackend();
   const mailer = new FakeMailer();
-  const switches: Switches = { delayMs: 0, isOffline: false, isRefusing: false };
+  const switches = { ...DEFAULT_SWITCHES };
   const api = createApp({
     repositories: backend.repositories,
     mediaStorage,
     mailer,
     logger,
-    getNow,
-    passwordHashCost,
+    getNow: () => Date.now(),
+    passwordHashCost: MIN_PASSWORD_HASH_COST,
     trustedProxies: [],
   });
 
@@ -81,8 +73,6 @@ export async function startDevServer({
   return {
     ...backend,
     url: `http://${isIPv6(host) ? `[${host}]` : host}:${server.port}`,
-    port: server.port,
-    mediaStorage,
     mailer,
     switches,
     async close() {

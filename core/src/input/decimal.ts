@@ -3,7 +3,7 @@ import { acceptValue, rejectInput, type ParseResult } from './parseResult';
 
 export type DecimalMark = '.' | ',';
 
-export interface TypedDecimal {
+interface TypedDecimal {
   number: Big;
   /** The separator of text such as "1.250", which could also be a thousands separator. */
   ambiguousSeparator?: string;

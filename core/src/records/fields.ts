@@ -26,6 +26,8 @@ export const monthSchema = z.string().regex(/^\d{4}-(?:0[1-9]|1[0-2])$/);
 export const emailSchema = z.string().max(LIMITS.emailLength).pipe(z.email());
 export const nameSchema = createTextSchema(LIMITS.nameLength).regex(/\S/, 'Must not be blank');
 export const longTextSchema = createTextSchema(LIMITS.longTextLength);
+/** Orders a job's entries, lines or attachments identically on every device. */
+export const sortIndexSchema = z.int().min(0);
 export const sumCentsSchema = z.int().min(0);
 export const amountCentsSchema = z.int().min(0).max(LIMITS.amountCents);
 export const rateCentsSchema = z.int().min(0).max(LIMITS.rateCents);

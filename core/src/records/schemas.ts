@@ -14,6 +14,7 @@ import {
   quantitySchema,
   rateCentsSchema,
   RECIPIENT_CODE_PATTERN,
+  sortIndexSchema,
   sumCentsSchema,
   TAX_CODE_PATTERN,
   timestampSchema,
@@ -93,8 +94,7 @@ const labourEntrySchema = z.object({
   /** Overrides the job's rate. */
   rateCents: rateCentsSchema.optional(),
   note: createTextSchema(LIMITS.nameLength).optional(),
-  /** Orders a job's entries alike on every device. */
-  sortIndex: z.int().min(0).optional(),
+  sortIndex: sortIndexSchema.optional(),
 });
 
 const materialLineSchema = z
@@ -104,8 +104,7 @@ const materialLineSchema = z
     ...materialFields,
     qty: quantitySchema,
     priceListItemId: idSchema.optional(),
-    /** Orders a job's lines alike on every device. */
-    sortIndex: z.int().min(0).optional(),
+    sortIndex: sortIndexSchema.optional(),
   })
   .refine((line) => calculateMaterialAmount(line) <= LIMITS.amountCents, {
     path: ['qty'],
@@ -123,8 +122,7 @@ const attachmentSchema = z.object({
   sizeBytes: z.int().min(1).max(LIMITS.attachmentBytes),
   /** Set by the server once the file is uploaded; a push ignores it. */
   remoteKey: createTextSchema(LIMITS.nameLength).optional(),
-  /** Orders a job's attachments alike on every device. */
-  sortIndex: z.int().min(0).optional(),
+  sortIndex: sortIndexSchema.optional(),
 });
 
 const summarySchema = z

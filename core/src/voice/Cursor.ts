@@ -8,7 +8,7 @@ import type { Term } from './vocabulary/types';
  * whether they match. A failed rule may leave the cursor anywhere, so callers that go on use
  * `attempt` or `matches`. A function named `isAt…` consumes nothing.
  */
-export type Rule<T> = (cursor: Cursor) => T | undefined;
+type Rule<T> = (cursor: Cursor) => T | undefined;
 
 /** A position in a tokenized text. */
 export class Cursor {

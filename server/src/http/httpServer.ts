@@ -9,7 +9,7 @@ const REQUEST_TIMEOUT_MS = 20 * MINUTE_MS;
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
-export interface HttpServer {
+interface HttpServer {
   port: number;
   /** Stops listening, and gives requests in progress `timeoutMs` to finish. */
   close(timeoutMs: number): Promise<void>;

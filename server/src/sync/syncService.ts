@@ -20,7 +20,7 @@ function omitRemoteKey(change: RecordChange): RecordChange {
   return { entity: 'attachment', record };
 }
 
-export interface SyncService {
+interface SyncService {
   pushOps(userId: string, request: { ops: unknown[]; since?: number }): Promise<PushResponse>;
   /** Resolves to a `PullResponse` as JSON. */
   pullChanges(userId: string, since: number): Promise<string>;

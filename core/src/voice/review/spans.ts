@@ -73,6 +73,6 @@ export function consistsOf(cursor: Cursor, span: Span, terms: Term[]): boolean {
   return trimStart(cursor, span, terms).start === span.end;
 }
 
-export function isPunctuation(token: Token | undefined): boolean {
+function isPunctuation(token: Token | undefined): boolean {
   return isClauseEnd(token) || (token?.kind === 'symbol' && ':-–—•()"“”«»'.includes(token.key));
 }

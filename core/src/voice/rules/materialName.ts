@@ -4,7 +4,7 @@ import { isClauseEnd, matchTerm } from '../tokenizer';
 import { readCount, readFraction } from './count';
 import { isAtCurrencyPrefix, isAtNameEnd, isAtNoun, isAtNumeral } from './lookahead';
 
-export interface MaterialName extends Span {
+interface MaterialName extends Span {
   /** Where the name ends if no price follows: before "in cucina" in "3 prese in cucina". */
   shortEnd: number;
 }
