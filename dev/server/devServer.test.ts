@@ -32,17 +32,17 @@ describe.each([
     return client.sendRequest('PATCH', '/dev/switches', switches);
   }
 
-  test('the offline switch closes the connection without a response', async () => {
+  it('the offline switch closes the connection without a response', async () => {
     await setSwitches({ isOffline: true });
     await expect(client.pullPage()).rejects.toThrow('fetch failed');
   });
 
-  test('the refusal switch answers 503', async () => {
+  it('the refusal switch answers 503', async () => {
     await setSwitches({ isRefusing: true });
     expectError(await client.signIn(), 'serviceUnavailable');
   });
 
-  test('the delay switch holds a request back', async () => {
+  it('the delay switch holds a request back', async () => {
     await setSwitches({ delayMs: 600_000 });
     const request = client.openRequest('POST', '/sync/push', { Expect: '100-continue' });
     await new Promise((resolve) => request.on('continue', resolve));
@@ -52,39 +52,39 @@ describe.each([
     expect(await client.pullRecords()).toEqual([]);
   });
 
-  test('setting one switch keeps the others, also while offline', async () => {
+  it('setting one switch keeps the others, also while offline', async () => {
     await setSwitches({ isOffline: true });
     await setSwitches({ delayMs: 5 });
     const { body } = await client.sendRequest('GET', '/dev/switches');
     expect(body).toEqual({ delayMs: 5, isOffline: true, isRefusing: false });
   });
 
-  test('an unknown switch is refused', async () => {
+  it('an unknown switch is refused', async () => {
     expectError(await setSwitches({ offline: true }), 'invalidRequest', 'offline');
   });
 
-  test('an extra router answers while offline', async () => {
+  it('an extra router answers while offline', async () => {
     await setSwitches({ isOffline: true });
     expect((await client.sendRequest('GET', '/extra')).status).toBe(204);
   });
 
-  test('the mailbox lists the mail that the server sent', async () => {
+  it('the mailbox lists the mail that the server sent', async () => {
     await client.sendRequest('POST', '/auth/reset-code', { email: client.email });
     const { body } = await client.sendRequest('GET', '/dev/mailbox');
     expect(body).toMatchObject({ messages: [{ to: client.email }] });
   });
 
-  test("an account's trial start can be set", async () => {
+  it("an account's trial start can be set", async () => {
     await client.sendRequest('PUT', `/dev/accounts/${client.email}/trial`, { trialStartedAt: 5 });
     expect((await client.signIn()).body.trialStartedAt).toBe(5);
   });
 
-  test("an account's sessions can be expired", async () => {
+  it("an account's sessions can be expired", async () => {
     await client.sendRequest('DELETE', `/dev/accounts/${client.session.userId}/sessions`);
     expectError(await client.sendRequest('GET', '/sync/pull'), 'sessionExpired');
   });
 
-  test.each([
+  it.each([
     ['http://localhost:8081', true],
     ['http://127.0.0.1:8081', true],
     ['http://localhost.example.com', false],

@@ -36,7 +36,7 @@ async function readPushLogEntry() {
 }
 
 describe('errors', () => {
-  test.each([
+  it.each([
     ['POST', '/auth/session', '{"email":', 'not a valid JSON object'],
     ['POST', '/auth/session', '[]', 'expected object'],
     ['POST', '/sync/push', '{}', 'ops'],
@@ -49,12 +49,12 @@ describe('errors', () => {
     expectError(await client.sendRequest(method, path, body), 'invalidRequest', cause);
   });
 
-  test('names the media type that a body needs', async () => {
+  it('names the media type that a body needs', async () => {
     client.headers = { 'Content-Type': 'text/plain' };
     expectError(await client.signIn(), 'invalidRequest', 'application/json');
   });
 
-  test.each([
+  it.each([
     ['/auth/session', 8 * 1024],
     ['/sync/push', 8 * 1024 * 1024],
   ])('limits a body for %s to %d bytes', async (path, maxBytes) => {
@@ -62,23 +62,23 @@ describe('errors', () => {
     expectError(response, 'payloadTooLarge', String(maxBytes));
   });
 
-  test('answers an unknown route in JSON', async () => {
+  it('answers an unknown route in JSON', async () => {
     expectError(await client.sendRequest('GET', '/dev/mailbox'), 'notFound', 'GET /dev/mailbox');
   });
 
-  test('does not send the cause of an internal error', async () => {
+  it('does not send the cause of an internal error', async () => {
     const response = await failNextPush(new Error('column does not exist'));
     expect(response.body).toEqual({ code: 'internalError', message: 'Internal error' });
   });
 
-  test('says that password reset is unavailable without a mailer', async () => {
+  it('says that password reset is unavailable without a mailer', async () => {
     const response = await client.sendRequest('POST', '/auth/reset-code', { email: client.email });
     expectError(response, 'resetUnavailable');
   });
 });
 
 describe('logs', () => {
-  test('hold a line of JSON per request', async () => {
+  it('hold a line of JSON per request', async () => {
     await client.pushOps([]);
     expect(await readPushLogEntry()).toMatchObject({
       req: { method: 'POST', path: '/sync/push', ip: '127.0.0.1' },
@@ -86,7 +86,7 @@ describe('logs', () => {
     });
   });
 
-  test('hold no credential or record content', async () => {
+  it('hold no credential or record content', async () => {
     await client.sendRequest('POST', '/auth/session', `{"password":${client.password}}`);
     await client.pushOps([buildClientOp({ name: 'Confidential Srl' })]);
     await readPushLogEntry();
@@ -95,7 +95,7 @@ describe('logs', () => {
     }
   });
 
-  test("hold an internal error's cause, without the row that it quotes", async () => {
+  it("hold an internal error's cause, without the row that it quotes", async () => {
     await failNextPush(
       Object.assign(new Error('null value'), { code: '23502', detail: 'Row (…)' }),
     );
@@ -108,7 +108,7 @@ describe('logs', () => {
   });
 });
 
-test('stores neither the password nor the token', async () => {
+it('stores neither the password nor the token', async () => {
   const rows = await database.query('SELECT * FROM users JOIN sessions ON user_id = id');
   const storedText = JSON.stringify(rows);
   expect(storedText).toContain(client.email);
@@ -116,7 +116,7 @@ test('stores neither the password nor the token', async () => {
   expect(storedText).not.toContain(client.session.token);
 });
 
-test('ignores X-Forwarded-For from an address that is not a trusted proxy', async () => {
+it('ignores X-Forwarded-For from an address that is not a trusted proxy', async () => {
   const { url } = await setUpServer({ trustedProxies: ['192.0.2.1'] });
   const signInFrom = (index: number) =>
     new TestClient(url)

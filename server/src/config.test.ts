@@ -9,7 +9,7 @@ function parseVariables(variables: Record<string, string>) {
   return parseConfig(serverConfigSchema, { ...REQUIRED_VARIABLES, ...variables });
 }
 
-test('applies the defaults', () => {
+it('applies the defaults', () => {
   expect(parseVariables({})).toEqual({
     ...REQUIRED_VARIABLES,
     PORT: 3000,
@@ -18,22 +18,22 @@ test('applies the defaults', () => {
   });
 });
 
-test('names every missing variable', () => {
+it('names every missing variable', () => {
   expect(() => parseConfig(serverConfigSchema, {})).toThrow(
     /^DATABASE_URL is not set: expected a URL .*\nMEDIA_DIRECTORY is not set: expected /,
   );
 });
 
-test('treats an empty variable as unset', () => {
+it('treats an empty variable as unset', () => {
   expect(parseVariables({ SMTP_URL: '' }).SMTP_URL).toBeUndefined();
 });
 
-test('reads a list of proxies', () => {
+it('reads a list of proxies', () => {
   const config = parseVariables({ TRUSTED_PROXIES: '10.0.0.0/8, ::1,uniquelocal' });
   expect(config.TRUSTED_PROXIES).toEqual(['10.0.0.0/8', '::1', 'uniquelocal']);
 });
 
-test.each([
+it.each([
   ['DATABASE_URL', 'mysql://localhost/mastrino'],
   ['PORT', 'http'],
   ['PORT', '70000'],
@@ -46,6 +46,6 @@ test.each([
   expect(() => parseVariables({ [name]: value })).toThrow(`${name} is invalid: expected `);
 });
 
-test('does not quote an invalid value, which may hold a password', () => {
+it('does not quote an invalid value, which may hold a password', () => {
   expect(() => parseVariables({ SMTP_URL: 'imap://user:s3cret@host' })).toThrow(/^(?!.*s3cret)/s);
 });

@@ -41,13 +41,13 @@ async function startWithPartialUpload() {
 }
 
 describe('start', () => {
-  test('fails with the name of a missing variable', async () => {
+  it('fails with the name of a missing variable', async () => {
     await expect(setUpServerProcess({ DATABASE_URL: '' })).rejects.toThrow(
       'code 1:\nDATABASE_URL is not set',
     );
   });
 
-  test('fails with the cause when the database is unusable', async () => {
+  it('fails with the cause when the database is unusable', async () => {
     const droppedDatabase = await createEmptyDatabase();
     await droppedDatabase.drop();
     await expect(setUpServerProcess({ DATABASE_URL: droppedDatabase.url })).rejects.toThrow(
@@ -55,14 +55,14 @@ describe('start', () => {
     );
   });
 
-  test('fails with the cause when the media directory is unusable', async () => {
+  it('fails with the cause when the media directory is unusable', async () => {
     const environment = { DATABASE_URL: database.url, MEDIA_DIRECTORY: __filename };
     await expect(setUpServerProcess(environment)).rejects.toThrow(
       'code 1:\nMEDIA_DIRECTORY is unusable: ENOTDIR',
     );
   });
 
-  test('fails with the cause when the port is in use', async () => {
+  it('fails with the cause when the port is in use', async () => {
     const { url } = await setUpServer({ databaseUrl: database.url });
     const environment = { DATABASE_URL: database.url, PORT: new URL(url).port };
     await expect(setUpServerProcess(environment)).rejects.toThrow(
@@ -70,7 +70,7 @@ describe('start', () => {
     );
   });
 
-  test('migrates an empty database while another process does the same', async () => {
+  it('migrates an empty database while another process does the same', async () => {
     const { url, query } = await setUpDatabase(createEmptyDatabase);
     const servers = await runConcurrently(2, () => setUpServerProcess({ DATABASE_URL: url }));
     for (const server of servers) await new TestClient(server.url).createAccount();
@@ -78,7 +78,7 @@ describe('start', () => {
   });
 });
 
-test('SIGTERM lets an upload in progress finish, then exits with code 0', async () => {
+it('SIGTERM lets an upload in progress finish, then exits with code 0', async () => {
   const { server, client, upload } = await startWithPartialUpload();
   const exitCode = server.stop('SIGTERM');
   await waitUntil(async () => !(await client.pullPage().catch(() => undefined)));
@@ -89,7 +89,7 @@ test('SIGTERM lets an upload in progress finish, then exits with code 0', async 
   expect(await exitCode).toBe(0);
 });
 
-test('an upload interrupted by SIGKILL is not exposed, and succeeds on retry', async () => {
+it('an upload interrupted by SIGKILL is not exposed, and succeeds on retry', async () => {
   const { client, attachment, content, killAndRestart } = await startWithPartialUpload();
   await killAndRestart();
   expect(await client.pullRecords()).toEqual([attachment]);
@@ -98,7 +98,7 @@ test('an upload interrupted by SIGKILL is not exposed, and succeeds on retry', a
   expect((await client.downloadFile(body.remoteKey)).body).toEqual(content);
 });
 
-test('a push interrupted by SIGKILL stores nothing, and succeeds on retry', async () => {
+it('a push interrupted by SIGKILL stores nothing, and succeeds on retry', async () => {
   const { client, killAndRestart } = await startWithAccount();
   const storedOp = buildClientOp({ id: 'locked' });
   await client.pushOps([storedOp]);

@@ -2,7 +2,7 @@ import { scheduleMaintenance } from './maintenance';
 import { setUpDatabase, setUpServer } from './testing/harness';
 import { DAY_MS } from './time';
 
-test('deletes expired sessions, reset codes and rate limit counters', async () => {
+it('deletes expired sessions, reset codes and rate limit counters', async () => {
   const database = await setUpDatabase();
   const mailer = { sendMail: () => Promise.resolve() };
   const server = await setUpServer({ databaseUrl: database.url, mailer });
@@ -20,7 +20,7 @@ test('deletes expired sessions, reset codes and rate limit counters', async () =
   expect(remainingRows).toEqual([{ key: activeClient.session.userId }]);
 });
 
-test('logs a failed run instead of ending the process', async () => {
+it('logs a failed run instead of ending the process', async () => {
   const { dependencies, logLines } = await setUpServer();
   jest.spyOn(dependencies.repositories.auth, 'deleteExpiredRows').mockRejectedValue(new Error());
   const stopMaintenance = scheduleMaintenance(dependencies);

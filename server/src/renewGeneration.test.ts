@@ -26,11 +26,11 @@ beforeAll(async () => {
   client.url = (await setUpServer({ databaseUrl: restoredData.database.url })).url;
 });
 
-test('a signed-in device sees a new databaseGeneration after a restore', async () => {
+it('a signed-in device sees a new databaseGeneration after a restore', async () => {
   expect((await client.pullPage()).databaseGeneration).not.toBe(originalGeneration);
 });
 
-test('a restored database takes back the records that the backup lacked', async () => {
+it('a restored database takes back the records that the backup lacked', async () => {
   expect(await client.pullRecords()).toEqual([BACKED_UP_OP.record]);
   await client.pushOps([BACKED_UP_OP, LOST_OP]);
   expect(await client.pullRecords()).toEqual([BACKED_UP_OP.record, LOST_OP.record]);

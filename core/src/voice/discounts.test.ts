@@ -1,6 +1,6 @@
 import { buildExpectedFields, parseFields, withDiscount } from './testing/sentenceCases';
 
-test.each([
+it.each([
   ['sconto 10%', 'percent', 10],
   ['sconto del 10 per cento', 'percent', 10],
   ["sconto dell'otto percento", 'percent', 8],

@@ -10,7 +10,7 @@ import {
 } from './testing/sentenceCases';
 
 describe('durations', () => {
-  test.each([
+  it.each([
     ['3 ore', 180],
     ['3 hours', 180],
     ['Tre ore.', 180],
@@ -67,7 +67,7 @@ describe('durations', () => {
 });
 
 describe('the rate of the job', () => {
-  test.each([
+  it.each([
     ['tariffa 40', 4000],
     ['tariffa oraria 40', 4000],
     ['Tariffa: 37,50 €', 3750],
@@ -170,7 +170,7 @@ describe.each<[string, SentenceCase[]]>([
     ],
   ],
 ])('%s', (_title, cases) => {
-  test.each(cases)('%s', (...[text, ...parts]) => {
+  it.each(cases)('%s', (...[text, ...parts]) => {
     expect(parseFields(text)).toEqual(buildExpectedFields(parts));
   });
 });

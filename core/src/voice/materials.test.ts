@@ -8,7 +8,7 @@ import {
 } from './testing/sentenceCases';
 
 describe('prices', () => {
-  test.each([
+  it.each([
     ['a 2,50', 250],
     ['a 2,50 €', 250],
     ['a 2,50€', 250],
@@ -199,7 +199,7 @@ describe.each<[string, SentenceCase[]]>([
     ],
   ],
 ])('%s', (_title, cases) => {
-  test.each(cases)('%s', (...[text, ...parts]) => {
+  it.each(cases)('%s', (...[text, ...parts]) => {
     expect(parseFields(text)).toEqual(buildExpectedFields(parts));
   });
 });

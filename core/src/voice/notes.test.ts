@@ -176,7 +176,7 @@ describe.each([
     ],
   ],
 ])('%s go to the notes', (_title, sentences) => {
-  test.each(sentences)('%s', (text) => {
+  it.each(sentences)('%s', (text) => {
     expect(parseFields(text)).toEqual(buildExpectedFields([withNotes(text)]));
   });
 });

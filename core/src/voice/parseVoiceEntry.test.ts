@@ -10,7 +10,7 @@ import {
   type SentenceCase,
 } from './testing/sentenceCases';
 
-test('returns an empty entry for blank text', () => {
+it('returns an empty entry for blank text', () => {
   expect(parseVoiceEntry(' \n')).toStrictEqual({
     labourEntries: [],
     materialLines: [],
@@ -20,7 +20,7 @@ test('returns an empty entry for blank text', () => {
   });
 });
 
-test('reports the words behind each value', () => {
+it('reports the words behind each value', () => {
   const text = 'Due ore, 1h30, rate 40, 3 prese a 4, sconto 10, ricarico 20 su tutto';
   expect(parseVoiceEntry(text).sourceTexts).toEqual({
     labour: ['Due ore', '1h30'],
@@ -30,7 +30,7 @@ test('reports the words behind each value', () => {
   });
 });
 
-test('reports how each part of the text was read', () => {
+it('reports how each part of the text was read', () => {
   expect(parseVoiceEntry('Allora 2 ore, sconto 5 €. Richiamare lunedì').segments).toEqual([
     { kind: 'filler', text: 'Allora' },
     { kind: 'labour', text: '2 ore' },
@@ -180,7 +180,7 @@ describe.each<[string, SentenceCase[]]>([
     ],
   ],
 ])('%s', (_title, cases) => {
-  test.each(cases)('%s', (...[text, ...parts]) => {
+  it.each(cases)('%s', (...[text, ...parts]) => {
     expect(parseFields(text)).toEqual(buildExpectedFields(parts));
   });
 });

@@ -75,7 +75,7 @@ function removeSeparators(text: string): string {
   return text.replace(/[\s,.;!?…-]/g, '');
 }
 
-test('any text parses without throwing', () => {
+it('any text parses without throwing', () => {
   fc.assert(
     fc.property(anyText, (text) => {
       expect(() => parseVoiceEntry(text)).not.toThrow();
@@ -84,7 +84,7 @@ test('any text parses without throwing', () => {
   );
 });
 
-test('the segments hold every word once, in order', () => {
+it('the segments hold every word once, in order', () => {
   fc.assert(
     fc.property(anyText, (text) => {
       const segmentTexts = parseVoiceEntry(text).segments.map((segment) => segment.text);
@@ -94,7 +94,7 @@ test('the segments hold every word once, in order', () => {
   );
 });
 
-test('an unknown word at any position ends up in the notes or in a name', () => {
+it('an unknown word at any position ends up in the notes or in a name', () => {
   fc.assert(
     fc.property(anyText, fc.nat(), (text, position) => {
       const words = text.split(' ');
@@ -108,7 +108,7 @@ test('an unknown word at any position ends up in the notes or in a name', () => 
   );
 });
 
-test('cents and minutes are safe integers, however long the spoken numbers', () => {
+it('cents and minutes are safe integers, however long the spoken numbers', () => {
   fc.assert(
     fc.property(digits, digits, (first, second) => {
       const entry = parseVoiceEntry(
@@ -126,7 +126,7 @@ test('cents and minutes are safe integers, however long the spoken numbers', () 
   );
 });
 
-test('quantities are decimal strings with at most three decimals', () => {
+it('quantities are decimal strings with at most three decimals', () => {
   fc.assert(
     fc.property(anyText, (text) => {
       const quantities = parseVoiceEntry(text).materialLines.map((line) => line.qty);
@@ -136,22 +136,19 @@ test('quantities are decimal strings with at most three decimals', () => {
   );
 });
 
-test.each([' ', ', ', '. ', '\n'])(
-  'phrases joined by %j mean the same in any order',
-  (separator) => {
-    const shuffledPhrases = fc
-      .tuple(...PHRASES_BY_KIND.map((phrases) => fc.constantFrom(...phrases)))
-      .chain((phrases) => fc.shuffledSubarray(phrases, { minLength: 2 }));
-    fc.assert(
-      fc.property(shuffledPhrases, (phrases) => {
-        const parts = phrases.map(parseFields);
-        const unrecognizedText = parts.map((part) => part.unrecognizedText).join('');
-        expect(parseFields(phrases.join(separator))).toEqual({
-          ...buildExpectedFields(parts),
-          unrecognizedText,
-        });
-      }),
-      RUN_OPTIONS,
-    );
-  },
-);
+it.each([' ', ', ', '. ', '\n'])('phrases joined by %j mean the same in any order', (separator) => {
+  const shuffledPhrases = fc
+    .tuple(...PHRASES_BY_KIND.map((phrases) => fc.constantFrom(...phrases)))
+    .chain((phrases) => fc.shuffledSubarray(phrases, { minLength: 2 }));
+  fc.assert(
+    fc.property(shuffledPhrases, (phrases) => {
+      const parts = phrases.map(parseFields);
+      const unrecognizedText = parts.map((part) => part.unrecognizedText).join('');
+      expect(parseFields(phrases.join(separator))).toEqual({
+        ...buildExpectedFields(parts),
+        unrecognizedText,
+      });
+    }),
+    RUN_OPTIONS,
+  );
+});

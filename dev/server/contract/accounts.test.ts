@@ -16,7 +16,7 @@ describeEachBackend(({ server, client }) => {
   }
 
   describe('creating an account', () => {
-    test('answers 201 with a session, and starts the trial', async () => {
+    it('answers 201 with a session, and starts the trial', async () => {
       expect(await createAccount('new@example.com', client.password)).toMatchObject({
         status: 201,
         body: {
@@ -27,18 +27,18 @@ describeEachBackend(({ server, client }) => {
       });
     });
 
-    test('refuses a taken address in any letter case', async () => {
+    it('refuses a taken address in any letter case', async () => {
       expectError(await createAccount(client.email.toUpperCase(), 'other password'), 'emailTaken');
     });
 
-    test('creates one account from concurrent requests', async () => {
+    it('creates one account from concurrent requests', async () => {
       const responses = await runConcurrently(3, () =>
         createAccount('race@example.com', client.password),
       );
       expect(responses.map(({ status }) => status).sort()).toEqual([201, 409, 409]);
     });
 
-    test.each([
+    it.each([
       ['email', 'anna@', 'long enough'],
       ['email', 'an\0na@example.com', 'long enough'],
       ['password', 'anna@example.com', '1234567'],
@@ -48,17 +48,17 @@ describeEachBackend(({ server, client }) => {
   });
 
   describe('signing in', () => {
-    test('accepts any letter case and stray spaces in the address', async () => {
+    it('accepts any letter case and stray spaces in the address', async () => {
       client.email = ` ${client.email.toUpperCase()}\u00a0`;
       expect((await client.signIn()).body.userId).toBe(client.session.userId);
     });
 
-    test('does not restart the trial', async () => {
+    it('does not restart the trial', async () => {
       server.clock.now += 1000;
       expect((await client.signIn()).body.trialStartedAt).toBe(client.session.trialStartedAt);
     });
 
-    test('answers an unknown address and a wrong password alike', async () => {
+    it('answers an unknown address and a wrong password alike', async () => {
       const { status, body } = await new TestClient(server.url).signIn();
       const wrongPasswordResponse = await client.signIn('wrong');
       expectError(wrongPasswordResponse, 'invalidCredentials');
@@ -67,18 +67,18 @@ describeEachBackend(({ server, client }) => {
   });
 
   describe('deleting an account', () => {
-    test('refuses a wrong password and keeps the session', async () => {
+    it('refuses a wrong password and keeps the session', async () => {
       expectError(await deleteAccount('wrong'), 'wrongPassword');
       expect((await client.sendRequest('GET', '/sync/pull')).status).toBe(200);
     });
 
-    test('ends its sessions and its credentials', async () => {
+    it('ends its sessions and its credentials', async () => {
       expect((await deleteAccount()).status).toBe(204);
       expectError(await client.sendRequest('GET', '/sync/pull'), 'sessionExpired');
       expectError(await client.signIn(), 'invalidCredentials');
     });
 
-    test('deletes its records', async () => {
+    it('deletes its records', async () => {
       await client.pushOps([buildClientOp()]);
       await deleteAccount();
       const { sync } = server.dependencies.repositories;
@@ -89,13 +89,13 @@ describeEachBackend(({ server, client }) => {
       expect(page.changesJson).toBe('[]');
     });
 
-    test('deletes its files', async () => {
+    it('deletes its files', async () => {
       const { remoteKey } = await client.attachFile();
       await deleteAccount();
       expect(await server.hasFile(client, remoteKey)).toBe(false);
     });
 
-    test('leaves files that it could not delete to maintenance', async () => {
+    it('leaves files that it could not delete to maintenance', async () => {
       const { remoteKey } = await client.attachFile();
       jest
         .spyOn(server.dependencies.mediaStorage, 'deleteUserFiles')
@@ -105,7 +105,7 @@ describeEachBackend(({ server, client }) => {
       expect(await server.hasFile(client, remoteKey)).toBe(false);
     });
 
-    test('frees its address', async () => {
+    it('frees its address', async () => {
       await deleteAccount();
       expect((await createAccount(client.email, client.password)).status).toBe(201);
     });

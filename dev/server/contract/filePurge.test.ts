@@ -22,11 +22,11 @@ describeEachBackend(({ server, client }) => {
     return server.hasFile(client, remoteKey);
   }
 
-  test("a live attachment's file stays", async () => {
+  it("a live attachment's file stays", async () => {
     expect(await hasFileAfterDays(60)).toBe(true);
   });
 
-  test.each([DELETE_ATTACHMENT, DELETE_JOB])(
+  it.each([DELETE_ATTACHMENT, DELETE_JOB])(
     "a file goes 30 days after its $entity's tombstone arrived",
     async (op) => {
       await client.pushOps([op]);
@@ -35,7 +35,7 @@ describeEachBackend(({ server, client }) => {
     },
   );
 
-  test('a purge clears remoteKey and advances the cursor of each attachment', async () => {
+  it('a purge clears remoteKey and advances the cursor of each attachment', async () => {
     const { attachment } = await client.attachFile({ id: 'attachment-2' });
     await client.pushOps([DELETE_JOB]);
     const { cursor } = await client.pullPage();
@@ -45,7 +45,7 @@ describeEachBackend(({ server, client }) => {
     );
   });
 
-  test.each([
+  it.each([
     buildOp('job', buildJob({ updatedAt: 3000 })),
     buildOp('attachment', buildAttachment({ id: 'attachment-2', updatedAt: 3000 })),
     ADD_NEWER_LINE,
@@ -55,13 +55,13 @@ describeEachBackend(({ server, client }) => {
     expect(await hasFileAfterDays(60)).toBe(true);
   });
 
-  test("another job's newer line does not keep the files", async () => {
+  it("another job's newer line does not keep the files", async () => {
     const line = buildLabourEntry({ id: 'labour-2', jobId: 'job-2', updatedAt: 3000 });
     await client.pushOps([DELETE_JOB, buildOp('labourEntry', line)]);
     expect(await hasFileAfterDays(30)).toBe(false);
   });
 
-  test.each([
+  it.each([
     buildOp('job', buildJob({ deleted: true, updatedAt: 4000 })),
     buildOp('labourEntry', buildLabourEntry({ deleted: true, updatedAt: 4000 })),
   ])('after a line restored the job, deleting the $entity restarts the 30 days', async (op) => {
@@ -72,14 +72,14 @@ describeEachBackend(({ server, client }) => {
     expect(await hasFileAfterDays(1)).toBe(false);
   });
 
-  test("another user's tombstones with the same ids purge nothing", async () => {
+  it("another user's tombstones with the same ids purge nothing", async () => {
     const otherUser = await server.createAccount();
     await otherUser.attachFile();
     await otherUser.pushOps([DELETE_JOB, DELETE_ATTACHMENT]);
     expect(await hasFileAfterDays(30)).toBe(true);
   });
 
-  test('the next purge retries a file that could not be deleted', async () => {
+  it('the next purge retries a file that could not be deleted', async () => {
     await client.pushOps([DELETE_ATTACHMENT]);
     jest
       .spyOn(server.dependencies.mediaStorage, 'deleteFile')

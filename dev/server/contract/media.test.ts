@@ -20,17 +20,17 @@ describeEachBackend(({ server, client }) => {
     return { attachment, content, upload, key: calls[0]?.[0], write: results[0]?.value };
   }
 
-  test('a file of 20 MB downloads byte for byte', async () => {
+  it('a file of 20 MB downloads byte for byte', async () => {
     const { content, remoteKey } = await client.attachFile({ sizeBytes: LIMITS.attachmentBytes });
     expect((await client.downloadFile(remoteKey)).body.equals(content)).toBe(true);
   });
 
-  test('a download states its length, for a progress bar', async () => {
+  it('a download states its length, for a progress bar', async () => {
     const { remoteKey } = await client.attachFile({ sizeBytes: 5000 });
     expect((await client.downloadFile(remoteKey)).headers.get('Content-Length')).toBe('5000');
   });
 
-  test('a download cannot run as a web page', async () => {
+  it('a download cannot run as a web page', async () => {
     const { remoteKey } = await client.attachFile({ mime: 'image/svg+xml', fileName: 'a.html' });
     expect(Object.fromEntries((await client.downloadFile(remoteKey)).headers)).toMatchObject({
       'content-type': 'application/octet-stream',
@@ -40,27 +40,27 @@ describeEachBackend(({ server, client }) => {
     });
   });
 
-  test('an upload sets remoteKey and advances the cursor, but not updatedAt', async () => {
+  it('an upload sets remoteKey and advances the cursor, but not updatedAt', async () => {
     const { attachment, content } = await client.pushAttachment();
     const { cursor } = await client.pullPage();
     const { remoteKey } = (await client.uploadFile(attachment.id, content)).body;
     expect(await client.pullRecords(cursor)).toEqual([{ ...attachment, remoteKey }]);
   });
 
-  test('an edit of the attachment keeps its remoteKey', async () => {
+  it('an edit of the attachment keeps its remoteKey', async () => {
     const { remoteKey } = await client.attachFile();
     const { attachment } = await client.pushAttachment({ updatedAt: 2000, fileName: 'new.jpg' });
     expect(await client.pullRecords()).toEqual([{ ...attachment, remoteKey }]);
   });
 
-  test('repeated and concurrent uploads are harmless', async () => {
+  it('repeated and concurrent uploads are harmless', async () => {
     const { attachment, content, remoteKey } = await client.attachFile({ sizeBytes: 300_000 });
     const responses = await runConcurrently(3, () => client.uploadFile(attachment.id, content));
     expect(responses.map(({ body }) => body)).toEqual(Array(3).fill({ remoteKey }));
     expect((await client.downloadFile(remoteKey)).body.equals(content)).toBe(true);
   });
 
-  test('an upload cut off halfway is not exposed, and succeeds on retry', async () => {
+  it('an upload cut off halfway is not exposed, and succeeds on retry', async () => {
     const { attachment, content, upload, write } = await startPartialUpload();
     upload.request.destroy();
     await expect(write).rejects.toMatchObject({ code: 'ECONNRESET' });
@@ -70,7 +70,7 @@ describeEachBackend(({ server, client }) => {
     expect((await client.downloadFile(remoteKey)).body).toEqual(content);
   });
 
-  test('an upload cut off by the client is not logged as an error', async () => {
+  it('an upload cut off by the client is not logged as an error', async () => {
     server.logLines.length = 0;
     const { upload, write } = await startPartialUpload();
     upload.request.destroy();
@@ -78,7 +78,7 @@ describeEachBackend(({ server, client }) => {
     expect(server.logLines.filter((line) => line.includes('"err"'))).toEqual([]);
   });
 
-  test('a read error during a download closes the connection and is logged', async () => {
+  it('a read error during a download closes the connection and is logged', async () => {
     const { remoteKey } = await client.attachFile();
     const content: Readable = new Readable({ read: () => content.destroy(new Error('EIO')) });
     jest
@@ -88,7 +88,7 @@ describeEachBackend(({ server, client }) => {
     expect(server.logLines).toContainEqual(expect.stringContaining('EIO'));
   });
 
-  test('an upload that outlives its account leaves no file', async () => {
+  it('an upload that outlives its account leaves no file', async () => {
     const { upload, key } = await startPartialUpload();
     await client.sendRequest('DELETE', '/auth/account', { password: client.password });
     const [response] = await once(upload.request.end(upload.secondHalf), 'response');
@@ -96,13 +96,13 @@ describeEachBackend(({ server, client }) => {
     expect(key && (await server.hasFile(client, key.remoteKey))).toBe(false);
   });
 
-  test.each(ENCODINGS)('a file above 20 MB sent %s gets 413', async (_title, createBody) => {
+  it.each(ENCODINGS)('a file above 20 MB sent %s gets 413', async (_title, createBody) => {
     const { attachment } = await client.pushAttachment();
     const response = await client.uploadFile(attachment.id, createBody(LIMITS.attachmentBytes + 1));
     expectError(response, 'payloadTooLarge', String(LIMITS.attachmentBytes));
   });
 
-  test.each([0, 99, 101])('%d bytes do not replace a file of 100', async (byteCount) => {
+  it.each([0, 99, 101])('%d bytes do not replace a file of 100', async (byteCount) => {
     const { attachment, content, remoteKey } = await client.attachFile({ sizeBytes: 100 });
     expectError(
       await client.uploadFile(attachment.id, Buffer.alloc(byteCount)),
@@ -111,17 +111,17 @@ describeEachBackend(({ server, client }) => {
     expect((await client.downloadFile(remoteKey)).body).toEqual(content);
   });
 
-  test("remoteKey holds none of the client's text", async () => {
+  it("remoteKey holds none of the client's text", async () => {
     const { remoteKey } = await client.attachFile({ id: 'partial', fileName: '../../photo.jpg' });
     expect(remoteKey).toMatch(/^[0-9a-f]+$/);
   });
 
-  test.each(['unknown', '..%2Fpartial', '%00'])('/media/%s is not found', async (segment) => {
+  it.each(['unknown', '..%2Fpartial', '%00'])('/media/%s is not found', async (segment) => {
     expectError(await client.uploadFile(segment, 'content'), 'notFound');
     expectError(await client.downloadFile(segment), 'notFound');
   });
 
-  test('a file that the storage lost is not found until it is uploaded again', async () => {
+  it('a file that the storage lost is not found until it is uploaded again', async () => {
     const { attachment, content, remoteKey } = await client.attachFile();
     await server.dependencies.mediaStorage.deleteUserFiles(client.session.userId);
     expectError(await client.downloadFile(remoteKey), 'notFound');

@@ -23,36 +23,36 @@ describeEachBackend(({ server, client, mailer }) => {
     return client.sendRequest<SessionResponse>('PUT', '/auth/password', body);
   }
 
-  test('the mailed code replaces the password', async () => {
+  it('the mailed code replaces the password', async () => {
     await resetPassword(await receiveCode());
     expect((await client.signIn(NEW_PASSWORD)).status).toBe(200);
     expectError(await client.signIn(), 'invalidCredentials');
   });
 
-  test('a reset revokes every session and starts a new one', async () => {
+  it('a reset revokes every session and starts a new one', async () => {
     const { body: session } = await resetPassword(await receiveCode());
     expectError(await client.sendRequest('GET', '/sync/pull'), 'sessionExpired');
     expect(await client.cloneWith({ session }).pullRecords()).toEqual([]);
   });
 
-  test('a code may be typed with spaces', async () => {
+  it('a code may be typed with spaces', async () => {
     const code = await receiveCode();
     expect((await resetPassword(` ${code.slice(0, 4)} ${code.slice(4)}`)).status).toBe(200);
   });
 
-  test('a code works once, even for concurrent requests', async () => {
+  it('a code works once, even for concurrent requests', async () => {
     const code = await receiveCode();
     const responses = await runConcurrently(3, () => resetPassword(code));
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 400, 400]);
   });
 
-  test('a code expires after 15 minutes', async () => {
+  it('a code expires after 15 minutes', async () => {
     const code = await receiveCode();
     server.clock.now += 15 * MINUTE_MS;
     expectError(await resetPassword(code), 'invalidResetCode');
   });
 
-  test.each([
+  it.each([
     [4, 200],
     [5, 400],
   ])('after %d wrong codes, the right one gets %d', async (wrongCount, expectedStatus) => {
@@ -61,34 +61,34 @@ describeEachBackend(({ server, client, mailer }) => {
     expect((await resetPassword(code)).status).toBe(expectedStatus);
   });
 
-  test('a new code replaces the previous one', async () => {
+  it('a new code replaces the previous one', async () => {
     const previousCode = await receiveCode();
     await requestCode();
     expectError(await resetPassword(previousCode), 'invalidResetCode');
   });
 
-  test("a code does not reset another user's password", async () => {
+  it("a code does not reset another user's password", async () => {
     const { email } = await server.createAccount();
     await requestCode({ email });
     expectError(await resetPassword(await receiveCode(), email), 'invalidResetCode');
   });
 
-  test('an unknown address gets the same response and no mail', async () => {
+  it('an unknown address gets the same response and no mail', async () => {
     expect((await requestCode({ email: 'unknown@example.com' })).status).toBe(204);
     expect(mailer.findResetCode('unknown@example.com')).toBeUndefined();
   });
 
-  test('an address gets at most five codes an hour', async () => {
+  it('an address gets at most five codes an hour', async () => {
     await runConcurrently(5, () => requestCode());
     expectError(await requestCode(), 'tooManyAttempts');
   });
 
-  test("the mail is in the app's language", async () => {
+  it("the mail is in the app's language", async () => {
     await requestCode({ language: 'it' });
     expect(mailer.messages[0]?.subject).toBe('Reimposta la password di Mastrino');
   });
 
-  test('a failed delivery is reported', async () => {
+  it('a failed delivery is reported', async () => {
     jest.spyOn(mailer, 'sendMail').mockRejectedValueOnce(new Error('ECONNREFUSED'));
     expectError(await requestCode(), 'resetUnavailable');
   });

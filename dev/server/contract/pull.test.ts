@@ -15,7 +15,7 @@ describeEachBackend(({ server, client }) => {
     return (await client.pullPage()).cursor;
   }
 
-  test('a new account has an empty page', async () => {
+  it('a new account has an empty page', async () => {
     expect(await client.pullPage()).toEqual({
       changes: [],
       cursor: 0,
@@ -24,19 +24,19 @@ describeEachBackend(({ server, client }) => {
     });
   });
 
-  test("cursors count up from the server's clock, one per record", async () => {
+  it("cursors count up from the server's clock, one per record", async () => {
     await client.pushOps(buildClientOps(3));
     expect((await client.pullPage()).cursor).toBe(server.clock.now + 2);
   });
 
-  test('a record from a device with a slow clock is not missed', async () => {
+  it('a record from a device with a slow clock is not missed', async () => {
     const cursor = await syncFirstRecord();
     const op = buildClientOp({ id: 'late', updatedAt: 1 });
     await client.pushOps([op]);
     expect(await client.pullRecords(cursor)).toEqual([op.record]);
   });
 
-  test("an edit is not missed after the server's clock went back", async () => {
+  it("an edit is not missed after the server's clock went back", async () => {
     const cursor = await syncFirstRecord();
     server.clock.now -= DAY_MS;
     const op = buildClientOp({ updatedAt: 2000 });
@@ -44,18 +44,18 @@ describeEachBackend(({ server, client }) => {
     expect(await client.pullRecords(cursor)).toEqual([op.record]);
   });
 
-  test('a repeated push gives nothing new to pull', async () => {
+  it('a repeated push gives nothing new to pull', async () => {
     const cursor = await syncFirstRecord();
     await client.pushOps([buildClientOp()]);
     expect(await client.pullPage(cursor)).toMatchObject({ changes: [], cursor, hasMore: false });
   });
 
-  test('a since that the server never issued is answered with the latest cursor', async () => {
+  it('a since that the server never issued is answered with the latest cursor', async () => {
     const cursor = await syncFirstRecord();
     expect((await client.pullPage(cursor + DAY_MS)).cursor).toBe(cursor);
   });
 
-  test.each([
+  it.each([
     ['many records', buildClientOps(2001)],
     ['large records', buildClientOps(50, 'x'.repeat(LIMITS.longTextLength))],
   ])('%s are split into pages that hold each once', async (_title, ops) => {
@@ -64,14 +64,14 @@ describeEachBackend(({ server, client }) => {
     expect(await client.pullRecords()).toEqual(ops.map(({ record }) => record));
   });
 
-  test('the largest valid record fits in a page', async () => {
+  it('the largest valid record fits in a page', async () => {
     const jobIds = Array(LIMITS.jobsPerSummary).fill('x'.repeat(64));
     const summary = buildSummary({ jobIds, sentJobIds: jobIds });
     await client.pushOps([buildOp('summary', summary)]);
     expect(await client.pullRecords()).toEqual([summary]);
   });
 
-  test('databaseGeneration changes only when it is renewed', async () => {
+  it('databaseGeneration changes only when it is renewed', async () => {
     const { databaseGeneration } = await client.pullPage();
     await syncFirstRecord();
     expect(await client.pullPage()).toMatchObject({ databaseGeneration });

@@ -33,17 +33,17 @@ const INVALID_OPS = [
 ] as const;
 
 describeEachBackend(({ server, client }) => {
-  test.each(CONFLICTS)('across pushes, %s', async (_title, ops, expectedOp) => {
+  it.each(CONFLICTS)('across pushes, %s', async (_title, ops, expectedOp) => {
     for (const op of ops) expect(await client.pushOps([op])).toEqual({ rejectedOps: [] });
     expect(await client.pullRecords()).toEqual([expectedOp.record]);
   });
 
-  test.each(CONFLICTS)('within a push, %s', async (_title, ops, expectedOp) => {
+  it.each(CONFLICTS)('within a push, %s', async (_title, ops, expectedOp) => {
     expect(await client.pushOps([...ops])).toEqual({ rejectedOps: [] });
     expect(await client.pullRecords()).toEqual([expectedOp.record]);
   });
 
-  test.each(INVALID_OPS)('an op with %s is rejected alone', async (_title, invalidOp, field) => {
+  it.each(INVALID_OPS)('an op with %s is rejected alone', async (_title, invalidOp, field) => {
     const validOp = buildClientOp({ id: 'valid' });
     const { rejectedOps } = await client.pushOps([invalidOp, validOp]);
     const { entity, id } = invalidOp;
@@ -51,36 +51,36 @@ describeEachBackend(({ server, client }) => {
     expect(await client.pullRecords()).toEqual([validOp.record]);
   });
 
-  test('an op with an e-mail address of 8 MB is rejected alone', async () => {
+  it('an op with an e-mail address of 8 MB is rejected alone', async () => {
     const invalidOp = buildClientOp({ id: 'invalid', certifiedEmail: `a@${'a.'.repeat(4e6)}` });
     const { rejectedOps } = await client.pushOps([invalidOp, OLDER_OP]);
     expect(rejectedOps).toMatchObject([{ id: 'invalid' }]);
   });
 
-  test('a push of more than 2,000 ops is refused', async () => {
+  it('a push of more than 2,000 ops is refused', async () => {
     const ops = Array(MAX_OPS_PER_PUSH + 1).fill(OLDER_OP);
     expectError(await client.sendRequest('POST', '/sync/push', { ops }), 'invalidRequest', '2000');
   });
 
-  test('updatedAt is stored as sent, even from a clock that is years ahead', async () => {
+  it('updatedAt is stored as sent, even from a clock that is years ahead', async () => {
     const op = buildClientOp({ updatedAt: server.clock.now + 3650 * DAY_MS });
     await client.pushOps([op]);
     expect(await client.pullRecords()).toEqual([op.record]);
   });
 
-  test('text is stored as sent', async () => {
+  it('text is stored as sent', async () => {
     const op = buildClientOp({ notes: ` L'idraulico "Più" \\u0000 $1 '); --\r\n<b>🔧</b>\u2028` });
     await client.pushOps([op]);
     expect(await client.pullRecords()).toEqual([op.record]);
   });
 
-  test('a line may arrive before its job', async () => {
+  it('a line may arrive before its job', async () => {
     await client.pushOps([buildOp('materialLine', buildMaterialLine())]);
     await client.pushOps([buildOp('job', buildJob())]);
     expect(await client.pullRecords()).toEqual([buildMaterialLine(), buildJob()]);
   });
 
-  test("a job's tombstone leaves its lines unchanged", async () => {
+  it("a job's tombstone leaves its lines unchanged", async () => {
     const tombstone = buildJob({ deleted: true, updatedAt: 2000 });
     await client.pushOps([
       buildOp('job', buildJob()),
@@ -90,7 +90,7 @@ describeEachBackend(({ server, client }) => {
     expect(await client.pullRecords()).toEqual([buildMaterialLine(), tombstone]);
   });
 
-  test('records of different entities may share an id', async () => {
+  it('records of different entities may share an id', async () => {
     await client.pushOps([buildClientOp({ id: 'same' }), buildOp('job', buildJob({ id: 'same' }))]);
     expect((await client.pullPage()).changes).toEqual([
       { entity: 'client', record: buildClient({ id: 'same' }) },
@@ -98,7 +98,7 @@ describeEachBackend(({ server, client }) => {
     ]);
   });
 
-  test("a new phone's default settings do not replace the stored ones", async () => {
+  it("a new phone's default settings do not replace the stored ones", async () => {
     await client.pushOps([buildOp('settings', buildSettings())]);
     await client.pushOps([
       buildOp('settings', buildSettings({ updatedAt: 0, defaultRateCents: 0 })),
@@ -106,7 +106,7 @@ describeEachBackend(({ server, client }) => {
     expect(await client.pullRecords()).toEqual([buildSettings()]);
   });
 
-  test('pushed settings neither extend the trial nor unlock pro', async () => {
+  it('pushed settings neither extend the trial nor unlock pro', async () => {
     const { trialStartedAt } = client.session;
     const settings = {
       ...buildSettings(),
@@ -118,7 +118,7 @@ describeEachBackend(({ server, client }) => {
     expect((await client.signIn()).body.trialStartedAt).toBe(trialStartedAt);
   });
 
-  test("an attachment's localUri, uploadState and remoteKey are ignored", async () => {
+  it("an attachment's localUri, uploadState and remoteKey are ignored", async () => {
     const ignoredFields = {
       localUri: 'file:///photo.jpg',
       uploadState: 'uploaded',
@@ -129,7 +129,7 @@ describeEachBackend(({ server, client }) => {
   });
 
   describe("the response's cursor", () => {
-    test('lets an up-to-date device skip its own ops, and nothing else', async () => {
+    it('lets an up-to-date device skip its own ops, and nothing else', async () => {
       const { cursor: firstCursor } = await client.pushOps([OLDER_OP], 0);
       const { cursor } = await client.pushOps([NEWER_OP], firstCursor);
       const otherDeviceOp = buildClientOp({ id: 'other' });
@@ -137,7 +137,7 @@ describeEachBackend(({ server, client }) => {
       expect(await client.pullRecords(cursor)).toEqual([otherDeviceOp.record]);
     });
 
-    test.each([
+    it.each([
       ['behind', -1],
       ['ahead of', 1],
     ])('is omitted when since is %s the latest cursor', async (_title, offset) => {
@@ -146,7 +146,7 @@ describeEachBackend(({ server, client }) => {
       expect(await client.pushOps([NEWER_OP], cursor + offset)).not.toHaveProperty('cursor');
     });
 
-    test.each([
+    it.each([
       ['loses', OLDER_OP],
       ['ties', TIED_OP],
       ['is rejected', buildClientOp({ name: '' })],

@@ -15,24 +15,24 @@ function requestPull(client: TestClient) {
 }
 
 describeEachBackend(({ server, client }) => {
-  test.each(PROTECTED_ROUTES)('%s %s needs a token', async (method, path) => {
+  it.each(PROTECTED_ROUTES)('%s %s needs a token', async (method, path) => {
     client.session.token = '';
     expectError(await client.sendRequest(method, path), 'sessionExpired');
   });
 
-  test("signing out revokes only that device's token", async () => {
+  it("signing out revokes only that device's token", async () => {
     const otherDevice = client.cloneWith({ session: (await client.signIn()).body });
     await client.sendRequest('DELETE', '/auth/session');
     expectError(await requestPull(client), 'sessionExpired');
     expect((await requestPull(otherDevice)).status).toBe(200);
   });
 
-  test('a token expires after 90 days without use', async () => {
+  it('a token expires after 90 days without use', async () => {
     server.clock.now += 90 * DAY_MS;
     expectError(await requestPull(client), 'sessionExpired');
   });
 
-  test('using a token extends it', async () => {
+  it('using a token extends it', async () => {
     server.clock.now += 89 * DAY_MS;
     await client.pullPage();
     server.clock.now += 89 * DAY_MS;
@@ -40,7 +40,7 @@ describeEachBackend(({ server, client }) => {
     expect((await requestPull(client)).status).toBe(200);
   });
 
-  test('a sign-in that verified a since replaced password gets no session', async () => {
+  it('a sign-in that verified a since replaced password gets no session', async () => {
     const { userId: id, trialStartedAt } = client.session;
     const staleUser = { id, email: client.email, trialStartedAt, passwordHash: 'previous' };
     const session = { tokenHash: 'hash', expiresAt: server.clock.now + DAY_MS };

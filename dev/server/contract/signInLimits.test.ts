@@ -17,7 +17,7 @@ describeEachBackend(({ server, client }) => {
     );
   }
 
-  test('ten failures from any addresses block sign-in to the account', async () => {
+  it('ten failures from any addresses block sign-in to the account', async () => {
     await runConcurrently(10, (index) =>
       connectThroughProxy(client, `192.0.2.${index}`).signIn('wrong'),
     );
@@ -26,43 +26,43 @@ describeEachBackend(({ server, client }) => {
     expect(Number(response.headers.get('Retry-After'))).toBeGreaterThan(0);
   });
 
-  test('the block ends after 15 minutes', async () => {
+  it('the block ends after 15 minutes', async () => {
     await runConcurrently(10, () => client.signIn('wrong'));
     jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 15 * MINUTE_MS + 1);
     expect((await client.signIn()).status).toBe(200);
   });
 
-  test('only ten of many parallel guesses are answered', async () => {
+  it('only ten of many parallel guesses are answered', async () => {
     const responses = await runConcurrently(25, () => client.signIn('wrong'));
     expect(responses.filter(({ status }) => status === 401)).toHaveLength(10);
   });
 
-  test('successful sign-ins are not counted', async () => {
+  it('successful sign-ins are not counted', async () => {
     const responses = await runConcurrently(25, () => client.signIn());
     expect(responses.filter(({ status }) => status === 200)).toHaveLength(25);
   });
 
-  test('wrong passwords for account deletion are counted', async () => {
+  it('wrong passwords for account deletion are counted', async () => {
     const deleteAccount = (password: string) =>
       client.sendRequest('DELETE', '/auth/account', { password });
     await runConcurrently(10, () => deleteAccount('wrong'));
     expectError(await deleteAccount(client.password), 'tooManyAttempts');
   });
 
-  test("100 failures block their IP address, and none of the proxy's other clients", async () => {
+  it("100 failures block their IP address, and none of the proxy's other clients", async () => {
     await exhaustAddressLimit(() => '203.0.113.1');
     expectError(await connectThroughProxy(client, '203.0.113.1').signIn(), 'tooManyAttempts');
     expect((await connectThroughProxy(client, '203.0.113.2').signIn()).status).toBe(200);
   });
 
-  test('an IP address can create 500 accounts in an hour', async () => {
+  it('an IP address can create 500 accounts in an hour', async () => {
     const createAccount = () =>
       connectThroughProxy(new TestClient(server.url), '203.0.113.4').createAccount();
     for (let batch = 0; batch < 10; batch++) await runConcurrently(50, createAccount);
     await expect(createAccount()).rejects.toThrow('tooManyAttempts');
   });
 
-  test('an X-Forwarded-For entry that the client wrote is ignored', async () => {
+  it('an X-Forwarded-For entry that the client wrote is ignored', async () => {
     await exhaustAddressLimit((index) => `198.51.100.${index}, 203.0.113.3`);
     expectError(await connectThroughProxy(client, '203.0.113.3').signIn(), 'tooManyAttempts');
   });

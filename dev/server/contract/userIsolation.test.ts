@@ -19,39 +19,39 @@ describeEachBackend(({ server, client: owner }) => {
     expect((await owner.downloadFile(remoteKey)).body).toEqual(content);
   }
 
-  test("GET /sync/pull returns none of another user's records", async () => {
+  it("GET /sync/pull returns none of another user's records", async () => {
     expect(await otherUser.pullPage()).toMatchObject({ changes: [], cursor: 0 });
   });
 
-  test('POST /sync/push keeps records with the same id apart', async () => {
+  it('POST /sync/push keeps records with the same id apart', async () => {
     const op = buildClientOp({ updatedAt: 2000, deleted: true });
     await otherUser.pushOps([{ ...op, userId: owner.session.userId }]);
     expect(await otherUser.pullRecords()).toEqual([op.record]);
     await expectOwnerDataUnchanged();
   });
 
-  test("PUT /media refuses another user's attachment", async () => {
+  it("PUT /media refuses another user's attachment", async () => {
     expectError(await otherUser.uploadFile(file.attachment.id, file.content), 'notFound');
   });
 
-  test('PUT /media keeps files with the same attachment id apart', async () => {
+  it('PUT /media keeps files with the same attachment id apart', async () => {
     await otherUser.attachFile({ id: file.attachment.id });
     await expectOwnerDataUnchanged();
   });
 
-  test("GET /media refuses another user's file, even after its remoteKey is pushed", async () => {
+  it("GET /media refuses another user's file, even after its remoteKey is pushed", async () => {
     await otherUser.attachFile({ id: file.attachment.id, remoteKey: file.remoteKey });
     expectError(await otherUser.downloadFile(file.remoteKey), 'notFound');
   });
 
-  test.each(['/auth/session', '/auth/account'])('DELETE %s affects no other user', async (path) => {
+  it.each(['/auth/session', '/auth/account'])('DELETE %s affects no other user', async (path) => {
     await otherUser.attachFile({ id: file.attachment.id });
     const body = { email: owner.email, password: otherUser.password };
     expect((await otherUser.sendRequest('DELETE', path, body)).status).toBe(204);
     await expectOwnerDataUnchanged();
   });
 
-  test('POST /auth/account does not take over an existing account', async () => {
+  it('POST /auth/account does not take over an existing account', async () => {
     const credentials = { email: owner.email, password: otherUser.password };
     await otherUser.sendRequest('POST', '/auth/account', credentials);
     expectError(await owner.signIn(otherUser.password), 'invalidCredentials');

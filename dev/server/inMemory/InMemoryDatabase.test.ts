@@ -2,7 +2,7 @@ import { buildClientOp, setUpServer } from '@mastrino/server/testing/harness';
 import { InMemoryDatabase } from './InMemoryDatabase';
 import { createInMemoryRepositories } from './inMemoryRepositories';
 
-test('restoring a backup discards the writes made after it', async () => {
+it('restoring a backup discards the writes made after it', async () => {
   const database = new InMemoryDatabase();
   const server = await setUpServer({ repositories: createInMemoryRepositories(database) });
   const client = await server.createAccount();

@@ -32,7 +32,7 @@ beforeAll(async () => {
 
 afterAll((done) => smtpServer.close(done));
 
-test('delivers a message over SMTP', async () => {
+it('delivers a message over SMTP', async () => {
   await createSmtpMailer(`smtp://${address}`, 'app@example.com').sendMail(MESSAGE);
   expect(lastMail).toEqual({
     sender: 'app@example.com',
@@ -41,7 +41,7 @@ test('delivers a message over SMTP', async () => {
   });
 });
 
-test("sends from the SMTP account's address by default", async () => {
+it("sends from the SMTP account's address by default", async () => {
   await createSmtpMailer(`smtp://office%40example.com:password@${address}`).sendMail(MESSAGE);
   expect(lastMail.sender).toBe('office@example.com');
 });

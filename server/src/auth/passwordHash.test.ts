@@ -7,20 +7,20 @@ import {
 
 const hashQuickly = (password: string) => hashPassword(password, MIN_PASSWORD_HASH_COST);
 
-test('verifies a password hashed at the production cost', async () => {
+it('verifies a password hashed at the production cost', async () => {
   const hash = await hashPassword('first password', PASSWORD_HASH_COST);
   expect(await verifyPassword('first password', hash)).toBe(true);
 });
 
-test('refuses a long password that differs only in its last character', async () => {
+it('refuses a long password that differs only in its last character', async () => {
   const prefix = 'x'.repeat(199);
   expect(await verifyPassword(`${prefix}b`, await hashQuickly(`${prefix}a`))).toBe(false);
 });
 
-test('salts each hash', async () => {
+it('salts each hash', async () => {
   expect(await hashQuickly('first password')).not.toBe(await hashQuickly('first password'));
 });
 
-test('accepts an accented letter in either Unicode form', async () => {
+it('accepts an accented letter in either Unicode form', async () => {
   expect(await verifyPassword('perche\u0301 no', await hashQuickly('perch\u00e9 no'))).toBe(true);
 });

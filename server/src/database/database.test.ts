@@ -9,7 +9,7 @@ import {
   waitUntil,
 } from '../testing/harness';
 
-test('/health follows the database', async () => {
+it('/health follows the database', async () => {
   const database = await setUpDatabase();
   const client = new TestClient((await setUpServer({ databaseUrl: database.url })).url);
   expect((await client.sendRequest('GET', '/health')).status).toBe(200);
@@ -18,7 +18,7 @@ test('/health follows the database', async () => {
   expectError(await client.sendRequest('GET', '/health'), 'serviceUnavailable');
 });
 
-test('dropped connections under load give 503 and lose no acknowledged record', async () => {
+it('dropped connections under load give 503 and lose no acknowledged record', async () => {
   const database = await setUpDatabase();
   const server = await setUpServerProcess({ DATABASE_URL: database.url });
   const client = await new TestClient(server.url).createAccount();

@@ -32,11 +32,11 @@ describe('data stored at migration 0001', () => {
     client = new TestClient(server.url).cloneWith({ session: expected.session });
   });
 
-  test('keeps its session, records, cursor and generation', async () => {
+  it('keeps its session, records, cursor and generation', async () => {
     expect(await client.pullPage()).toEqual(expected.pullResponse);
   });
 
-  test('holds records that the current schemas accept unchanged', async () => {
+  it('holds records that the current schemas accept unchanged', async () => {
     const { changes } = await client.pullPage();
     expect(
       changes.map(({ entity, record }) => ({
@@ -46,13 +46,13 @@ describe('data stored at migration 0001', () => {
     ).toEqual(expected.pullResponse.changes);
   });
 
-  test('keeps its password and trial start', async () => {
+  it('keeps its password and trial start', async () => {
     client.email = 'fixture@example.com';
     const { body } = await client.signIn('fixture password');
     expect(body).toEqual({ ...expected.session, token: expect.any(String) });
   });
 
-  test('keeps its file', async () => {
+  it('keeps its file', async () => {
     const remoteKey = expected.pullResponse.changes.at(-1)?.record.remoteKey ?? '';
     expect((await client.downloadFile(remoteKey)).body.toString()).toBe('%PDF-1.4\n%%EOF\n');
   });

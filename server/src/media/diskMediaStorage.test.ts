@@ -23,7 +23,7 @@ async function* generateFailingContent() {
   throw new Error('aborted');
 }
 
-test('writes chunks to disk as they arrive, without exposing them', async () => {
+it('writes chunks to disk as they arrive, without exposing them', async () => {
   const content = new PassThrough();
   const write = storage.writeFile(KEY, content);
   content.write('first half');
@@ -36,25 +36,25 @@ test('writes chunks to disk as they arrive, without exposing them', async () => 
   await write;
 });
 
-test('leaves no file after a failed write', async () => {
+it('leaves no file after a failed write', async () => {
   await expect(storage.writeFile(KEY, generateFailingContent())).rejects.toThrow('aborted');
   expect(await readdir(directory, { recursive: true })).toEqual(['partial']);
 });
 
-test('keeps the stored file after a failed write', async () => {
+it('keeps the stored file after a failed write', async () => {
   await storage.writeFile(KEY, Readable.from('complete'));
   await expect(storage.writeFile(KEY, generateFailingContent())).rejects.toThrow('aborted');
   const file = await storage.openFile(KEY);
   expect(file && (await text(file.content))).toBe('complete');
 });
 
-test("makes a file readable only by the server's system user", async () => {
+it("makes a file readable only by the server's system user", async () => {
   await storage.writeFile(KEY, Readable.from('complete'));
   const { mode } = await stat(join(directory, KEY.userId, KEY.remoteKey));
   expect(mode & 0o777).toBe(0o600);
 });
 
-test('deletes only the partial files that are older than the cutoff', async () => {
+it('deletes only the partial files that are older than the cutoff', async () => {
   await writeFile(join(partialDirectory, 'active'), '');
   await writeFile(join(partialDirectory, 'abandoned'), '');
   await utimes(join(partialDirectory, 'abandoned'), 0, 0);

@@ -7,7 +7,7 @@ import {
   TestClient,
 } from '../testing/harness';
 
-test('pulls miss no record while devices push through two server processes', async () => {
+it('pulls miss no record while devices push through two server processes', async () => {
   const [writerCount, pushCount, batchSize] = [6, 30, 20];
   const { url } = await setUpDatabase();
   const firstServer = await setUpServerProcess({ DATABASE_URL: url });
@@ -42,7 +42,7 @@ test('pulls miss no record while devices push through two server processes', asy
   expect(pulledCounts).toEqual(Array(4).fill(writerCount * pushCount * batchSize));
 });
 
-test('200 devices sync at the same time without an error', async () => {
+it('200 devices sync at the same time without an error', async () => {
   const [deviceCount, syncCount] = [200, 3];
   const server = await setUpServer();
 

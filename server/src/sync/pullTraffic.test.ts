@@ -36,7 +36,7 @@ function generateIncompressibleNote(): string {
   return String.fromCharCode(...codes);
 }
 
-test('a page of the longest notes arrives within 15 s at 256 kbit/s', async () => {
+it('a page of the longest notes arrives within 15 s at 256 kbit/s', async () => {
   const client = await server.createAccount();
   await client.pushOps(
     Array.from({ length: 100 }, (_, index) =>
@@ -50,7 +50,7 @@ test('a page of the longest notes arrives within 15 s at 256 kbit/s', async () =
   expect(Math.max(...pageSizes)).toBeLessThan(BYTES_IN_15_S_AT_256_KBPS);
 });
 
-test('a restore of 60,000 records transfers at most 4 MB', async () => {
+it('a restore of 60,000 records transfers at most 4 MB', async () => {
   const client = await server.createAccount();
   await client.pushInBatches(generateRecords(10_000));
 

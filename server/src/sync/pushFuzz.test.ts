@@ -63,7 +63,7 @@ beforeAll(async () => {
   server = await setUpServer();
 });
 
-test('a batch of mutated ops stores the newest valid versions and rejects the invalid ops', async () => {
+it('a batch of mutated ops stores the newest valid versions and rejects the invalid ops', async () => {
   const batchArbitrary = fc.array(opArbitrary, { maxLength: 40, size: 'max' });
   let accountCount = 0;
   const property = fc.asyncProperty(batchArbitrary, async (ops) => {
@@ -87,7 +87,7 @@ test('a batch of mutated ops stores the newest valid versions and rejects the in
   await fc.assert(property, PARAMETERS);
 });
 
-test('a body with corrupted bytes is answered with 200 or 400', async () => {
+it('a body with corrupted bytes is answered with 200 or 400', async () => {
   const client = await server.createAccount();
   const validBody = JSON.stringify({ since: 0, ops: VALID_OPS });
   const offsetArbitrary = fc.nat(validBody.length - 1);

@@ -11,7 +11,7 @@ function parseWholeText(text: string): number | undefined {
 const italianSpeller = new ToWords({ localeCode: 'it-IT' });
 const englishSpeller = new ToWords({ localeCode: 'en-GB' });
 
-test.each<[string, (value: number) => string]>([
+it.each<[string, (value: number) => string]>([
   ['Italian', (value) => italianSpeller.convert(value)],
   ['Italian as one word', (value) => italianSpeller.convert(value).replaceAll(' ', '')],
   ['English', (value) => englishSpeller.convert(value)],
@@ -28,7 +28,7 @@ test.each<[string, (value: number) => string]>([
   expect(spellings.find((text, value) => parseWholeText(text) !== value)).toBeUndefined();
 });
 
-test.each([
+it.each([
   ['centottanta', 180],
   ['centotto', 108],
   ['centootto', 108],
@@ -39,7 +39,7 @@ test.each([
   expect(parseWholeText(text)).toBe(value);
 });
 
-test.each(['ventola', 'centralina', 'ottone', 'Milano', 'Trento', 'cent', 'two fifty', 'due tre'])(
+it.each(['ventola', 'centralina', 'ottone', 'Milano', 'Trento', 'cent', 'two fifty', 'due tre'])(
   'does not read "%s" as one number',
   (text) => {
     expect(parseWholeText(text)).toBeUndefined();

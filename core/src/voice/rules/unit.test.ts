@@ -1,6 +1,6 @@
 import { normalizeUnit } from './unit';
 
-test.each([
+it.each([
   ['Metri', 'm'],
   ['mt.', 'm'],
   ['square metres', 'm²'],
