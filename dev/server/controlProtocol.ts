@@ -6,7 +6,7 @@ export const switchesSchema = z.strictObject({
   delayMs: z.int().min(0).max(600_000),
   /** Closes the connection of each API request without a response. */
   isOffline: z.boolean(),
-  /** Answers each API request with 503 `serviceUnavailable`. */
+  /** Responds to each API request with 503 `serviceUnavailable`. */
   isRefusing: z.boolean(),
 });
 

@@ -37,12 +37,12 @@ describe.each([
     await expect(client.pullPage()).rejects.toThrow('fetch failed');
   });
 
-  it('the refusal switch answers 503', async () => {
+  it('the refusal switch responds with 503', async () => {
     await setSwitches({ isRefusing: true });
     expectError(await client.signIn(), 'serviceUnavailable');
   });
 
-  it('the delay switch holds a request back', async () => {
+  it('the delay switch defers a request', async () => {
     await setSwitches({ delayMs: 600_000 });
     const request = client.openRequest('POST', '/sync/push', { Expect: '100-continue' });
     await new Promise((resolve) => request.on('continue', resolve));
@@ -63,7 +63,7 @@ describe.each([
     expectError(await setSwitches({ offline: true }), 'invalidRequest', 'offline');
   });
 
-  it('an extra router answers while offline', async () => {
+  it('an extra router responds while offline', async () => {
     await setSwitches({ isOffline: true });
     expect((await client.sendRequest('GET', '/extra')).status).toBe(204);
   });

@@ -62,7 +62,7 @@ describe('errors', () => {
     expectError(response, 'payloadTooLarge', String(maxBytes));
   });
 
-  it('answers an unknown route in JSON', async () => {
+  it('responds to an unknown route in JSON', async () => {
     expectError(await client.sendRequest('GET', '/dev/mailbox'), 'notFound', 'GET /dev/mailbox');
   });
 
@@ -118,10 +118,10 @@ it('stores neither the password nor the token', async () => {
 
 it('ignores X-Forwarded-For from an address that is not a trusted proxy', async () => {
   const { url } = await setUpServer({ trustedProxies: ['192.0.2.1'] });
-  const signInFrom = (index: number) =>
+  const signInFromAddress = (index: number) =>
     new TestClient(url)
       .cloneWith({ headers: { 'X-Forwarded-For': `203.0.113.${index}` } })
       .signIn();
-  await runConcurrently(100, signInFrom);
-  expectError(await signInFrom(200), 'tooManyAttempts');
+  await runConcurrently(100, signInFromAddress);
+  expectError(await signInFromAddress(200), 'tooManyAttempts');
 });

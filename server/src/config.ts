@@ -59,8 +59,8 @@ export function parseConfig<T>(
 
 /** A rejection handler that reports the root cause as a fault of `variableName`. */
 export function rethrowAsConfigError(variableName: string) {
-  return function rethrow(error: NodeJS.ErrnoException): never {
-    if (error.cause instanceof Error) rethrow(error.cause);
+  return function rethrowRootCause(error: NodeJS.ErrnoException): never {
+    if (error.cause instanceof Error) rethrowRootCause(error.cause);
     // A connection that failed on every address of a host has a code and no message.
     throw new ConfigError(`${variableName} is unusable: ${error.message || error.code}`);
   };

@@ -12,7 +12,7 @@ export interface Repositories {
   sync: SyncRepository;
   media: MediaRepository;
   createRateLimiter: RateLimiterFactory;
-  /** Rejects when the database does not answer. */
+  /** Rejects when the database does not respond. */
   checkHealth: () => Promise<void>;
 }
 

@@ -19,21 +19,21 @@ beforeAll(async () => {
   database = await setUpDatabase();
 });
 
-async function startWithAccount() {
+async function startServerWithAccount() {
   const mediaDirectory = await setUpDirectory();
   const environment = { DATABASE_URL: database.url, MEDIA_DIRECTORY: mediaDirectory };
   const server = await setUpServerProcess(environment);
   const client = await new TestClient(server.url).createAccount();
 
-  async function killAndRestart() {
+  async function killAndRestartServer() {
     await server.stop('SIGKILL');
     client.url = (await setUpServerProcess(environment)).url;
   }
-  return { server, client, mediaDirectory, killAndRestart };
+  return { server, client, mediaDirectory, killAndRestartServer };
 }
 
-async function startWithPartialUpload() {
-  const context = await startWithAccount();
+async function startServerWithPartialUpload() {
+  const context = await startServerWithAccount();
   const { attachment, content } = await context.client.pushAttachment();
   const upload = context.client.startUpload(attachment.id, content);
   await waitForPartialFiles(context.mediaDirectory, 1);
@@ -79,7 +79,7 @@ describe('start', () => {
 });
 
 it('SIGTERM lets an upload in progress finish, then exits with code 0', async () => {
-  const { server, client, upload } = await startWithPartialUpload();
+  const { server, client, upload } = await startServerWithPartialUpload();
   const exitCode = server.stop('SIGTERM');
   await waitUntil(async () => !(await client.pullPage().catch(() => undefined)));
 
@@ -90,8 +90,9 @@ it('SIGTERM lets an upload in progress finish, then exits with code 0', async ()
 });
 
 it('an upload interrupted by SIGKILL is not exposed, and succeeds on retry', async () => {
-  const { client, attachment, content, killAndRestart } = await startWithPartialUpload();
-  await killAndRestart();
+  const { client, attachment, content, killAndRestartServer } =
+    await startServerWithPartialUpload();
+  await killAndRestartServer();
   expect(await client.pullRecords()).toEqual([attachment]);
 
   const { body } = await client.uploadFile(attachment.id, content);
@@ -99,7 +100,7 @@ it('an upload interrupted by SIGKILL is not exposed, and succeeds on retry', asy
 });
 
 it('a push interrupted by SIGKILL stores nothing, and succeeds on retry', async () => {
-  const { client, killAndRestart } = await startWithAccount();
+  const { client, killAndRestartServer } = await startServerWithAccount();
   const storedOp = buildClientOp({ id: 'locked' });
   await client.pushOps([storedOp]);
   // The row lock stops the push between its two records.
@@ -110,7 +111,7 @@ it('a push interrupted by SIGKILL stores nothing, and succeeds on retry', async 
   const failedPush = expect(client.pushOps(ops)).rejects.toThrow('fetch failed');
   await waitUntil(database.hasBlockedQuery);
 
-  await killAndRestart();
+  await killAndRestartServer();
   await releaseLock();
   await failedPush;
   expect(await client.pullRecords()).toEqual([storedOp.record]);

@@ -30,7 +30,7 @@ it('a signed-in device sees a new databaseGeneration after a restore', async () 
   expect((await client.pullPage()).databaseGeneration).not.toBe(originalGeneration);
 });
 
-it('a restored database takes back the records that the backup lacked', async () => {
+it('a restored database accepts the records that the backup lacked', async () => {
   expect(await client.pullRecords()).toEqual([BACKED_UP_OP.record]);
   await client.pushOps([BACKED_UP_OP, LOST_OP]);
   expect(await client.pullRecords()).toEqual([BACKED_UP_OP.record, LOST_OP.record]);

@@ -1,10 +1,10 @@
 import type Big from 'big.js';
-import { CURRENCIES } from '../records/currencies';
+import { SUPPORTED_CURRENCIES } from '../records/currencies';
 import { LIMITS } from '../records/limits';
 import { hasMoreDecimalsThan, parseDecimal, type DecimalMark } from './decimal';
 import { acceptValue, rejectInput, type InputErrorCode, type ParseResult } from './parseResult';
 
-const CURRENCY_NAME = `(?:[€$£]|euros?|${CURRENCIES.join('|')})`;
+const CURRENCY_NAME = `(?:[€$£]|euros?|${SUPPORTED_CURRENCIES.join('|')})`;
 const CURRENCY_AFFIX = new RegExp(`^${CURRENCY_NAME}|${CURRENCY_NAME}$`, 'i');
 
 function parseTwoDecimals(text: string): ParseResult<Big> {

@@ -1,5 +1,5 @@
 /** ISO 4217 codes of the supported currencies. Each has two decimals, since amounts are cents. */
-export const CURRENCIES = [
+export const SUPPORTED_CURRENCIES = [
   'EUR',
   'CHF',
   'GBP',
@@ -15,4 +15,4 @@ export const CURRENCIES = [
   'RON',
 ] as const;
 
-export type Currency = (typeof CURRENCIES)[number];
+export type Currency = (typeof SUPPORTED_CURRENCIES)[number];

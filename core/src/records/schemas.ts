@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { calculateMaterialAmount } from '../pricing/lineAmounts';
-import { CURRENCIES } from './currencies';
+import { SUPPORTED_CURRENCIES } from './currencies';
 import {
   amountCentsSchema,
   createTextSchema,
@@ -150,7 +150,7 @@ const settingsSchema = z.object({
   id: z.literal(SETTINGS_ID),
   defaultRateCents: rateCentsSchema,
   defaultMarkupPct: markupPctSchema,
-  currency: z.enum(CURRENCIES),
+  currency: z.enum(SUPPORTED_CURRENCIES),
   /** The name of the user's own business. */
   name: nameSchema.optional(),
   ...billingFields,

@@ -19,8 +19,8 @@ export interface RejectedOp {
 export interface PushResponse {
   rejectedOps: RejectedOp[];
   /**
-   * Present when the request's `since` was the account's latest cursor. The device then has every
-   * change up to this cursor, and need not pull its own ops back.
+   * Present when a pull from the request's `since` would return exactly the ops that were sent. The
+   * device then has every change up to this cursor, and need not pull its own ops back.
    */
   cursor?: number;
 }

@@ -13,12 +13,12 @@ import {
 } from './review/conflicts';
 import { selectBillablePhrases } from './review/context';
 import { rejectCorrectedPhrases } from './review/corrections';
-import { rejectIncompletePhrases } from './review/strayNumbers';
+import { rejectIncompletePhrases } from './review/unparsedNumbers';
 import { scanPhrases } from './rules/scanPhrases';
 import { buildSegments } from './segments';
 import type { VoiceEntry, VoiceMaterialLine } from './types';
 
-/** Each step takes away phrases that, in their context, could give a wrong amount. */
+/** Each step removes phrases that, in their context, could give a wrong amount. */
 const REVIEW_STEPS = [
   rejectCorrectedPhrases,
   rejectIncompletePhrases,

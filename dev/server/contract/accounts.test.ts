@@ -16,7 +16,7 @@ describeEachBackend(({ server, client }) => {
   }
 
   describe('creating an account', () => {
-    it('answers 201 with a session, and starts the trial', async () => {
+    it('responds 201 with a session, and starts the trial', async () => {
       expect(await createAccount('new@example.com', client.password)).toMatchObject({
         status: 201,
         body: {
@@ -48,7 +48,7 @@ describeEachBackend(({ server, client }) => {
   });
 
   describe('signing in', () => {
-    it('accepts any letter case and stray spaces in the address', async () => {
+    it('accepts any letter case and surrounding spaces in the address', async () => {
       client.email = ` ${client.email.toUpperCase()}\u00a0`;
       expect((await client.signIn()).body.userId).toBe(client.session.userId);
     });
@@ -58,7 +58,7 @@ describeEachBackend(({ server, client }) => {
       expect((await client.signIn()).body.trialStartedAt).toBe(client.session.trialStartedAt);
     });
 
-    it('answers an unknown address and a wrong password alike', async () => {
+    it('responds identically to an unknown address and a wrong password', async () => {
       const { status, body } = await new TestClient(server.url).signIn();
       const wrongPasswordResponse = await client.signIn('wrong');
       expectError(wrongPasswordResponse, 'invalidCredentials');

@@ -22,12 +22,12 @@ describeEachBackend(({ server, client }) => {
     return server.hasFile(client, remoteKey);
   }
 
-  it("a live attachment's file stays", async () => {
+  it("a live attachment's file is kept", async () => {
     expect(await hasFileAfterDays(60)).toBe(true);
   });
 
   it.each([DELETE_ATTACHMENT, DELETE_JOB])(
-    "a file goes 30 days after its $entity's tombstone arrived",
+    "a file is deleted 30 days after its $entity's tombstone arrived",
     async (op) => {
       await client.pushOps([op]);
       expect(await hasFileAfterDays(29)).toBe(true);
@@ -49,7 +49,7 @@ describeEachBackend(({ server, client }) => {
     buildOp('job', buildJob({ updatedAt: 3000 })),
     buildOp('attachment', buildAttachment({ id: 'attachment-2', updatedAt: 3000 })),
     ADD_NEWER_LINE,
-  ])('the files stay when a newer $entity restores the job', async (op) => {
+  ])('the files are kept when a newer $entity restores the job', async (op) => {
     await client.pushOps([DELETE_JOB]);
     await client.pushOps([op]);
     expect(await hasFileAfterDays(60)).toBe(true);

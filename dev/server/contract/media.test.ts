@@ -53,14 +53,14 @@ describeEachBackend(({ server, client }) => {
     expect(await client.pullRecords()).toEqual([{ ...attachment, remoteKey }]);
   });
 
-  it('repeated and concurrent uploads are harmless', async () => {
+  it('repeated and concurrent uploads are idempotent', async () => {
     const { attachment, content, remoteKey } = await client.attachFile({ sizeBytes: 300_000 });
     const responses = await runConcurrently(3, () => client.uploadFile(attachment.id, content));
     expect(responses.map(({ body }) => body)).toEqual(Array(3).fill({ remoteKey }));
     expect((await client.downloadFile(remoteKey)).body.equals(content)).toBe(true);
   });
 
-  it('an upload cut off halfway is not exposed, and succeeds on retry', async () => {
+  it('an upload interrupted halfway is not exposed, and succeeds on retry', async () => {
     const { attachment, content, upload, write } = await startPartialUpload();
     upload.request.destroy();
     await expect(write).rejects.toMatchObject({ code: 'ECONNRESET' });
@@ -70,7 +70,7 @@ describeEachBackend(({ server, client }) => {
     expect((await client.downloadFile(remoteKey)).body).toEqual(content);
   });
 
-  it('an upload cut off by the client is not logged as an error', async () => {
+  it('an upload interrupted by the client is not logged as an error', async () => {
     server.logLines.length = 0;
     const { upload, write } = await startPartialUpload();
     upload.request.destroy();

@@ -55,7 +55,7 @@ describeEachBackend(({ server, client, mailer }) => {
   it.each([
     [4, 200],
     [5, 400],
-  ])('after %d wrong codes, the right one gets %d', async (wrongCount, expectedStatus) => {
+  ])('after %d wrong codes, the correct one gets %d', async (wrongCount, expectedStatus) => {
     const code = await receiveCode();
     await runConcurrently(wrongCount, () => resetPassword(changeFirstDigit(code)));
     expect((await resetPassword(code)).status).toBe(expectedStatus);

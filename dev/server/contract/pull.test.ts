@@ -50,7 +50,7 @@ describeEachBackend(({ server, client }) => {
     expect(await client.pullPage(cursor)).toMatchObject({ changes: [], cursor, hasMore: false });
   });
 
-  it('a since that the server never issued is answered with the latest cursor', async () => {
+  it('a since that the server never issued gets the latest cursor', async () => {
     const cursor = await syncFirstRecord();
     expect((await client.pullPage(cursor + DAY_MS)).cursor).toBe(cursor);
   });

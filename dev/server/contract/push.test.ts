@@ -106,7 +106,7 @@ describeEachBackend(({ server, client }) => {
     expect(await client.pullRecords()).toEqual([buildSettings()]);
   });
 
-  it('pushed settings neither extend the trial nor unlock pro', async () => {
+  it('pushed settings neither extend the trial nor unlock Pro', async () => {
     const { trialStartedAt } = client.session;
     const settings = {
       ...buildSettings(),

@@ -32,7 +32,7 @@ describeEachBackend(({ server, client }) => {
     expect((await client.signIn()).status).toBe(200);
   });
 
-  it('only ten of many parallel guesses are answered', async () => {
+  it('only ten of many parallel guesses get 401', async () => {
     const responses = await runConcurrently(25, () => client.signIn('wrong'));
     expect(responses.filter(({ status }) => status === 401)).toHaveLength(10);
   });

@@ -1,4 +1,4 @@
-import { CURRENCIES, LIMITS, parseDuration, parseMoney } from '@mastrino/core';
+import { SUPPORTED_CURRENCIES, LIMITS, parseDuration, parseMoney } from '@mastrino/core';
 import fc from 'fast-check';
 import { createFormatters } from './formatters';
 import { LANGUAGES, selectLanguage } from './languages';
@@ -10,7 +10,7 @@ it.each([
   expect(createFormatters(language, 'EUR').formatMoney(125_050)).toBe(expected);
 });
 
-it.each(CURRENCIES)('shows both decimals of %s', (currency) => {
+it.each(SUPPORTED_CURRENCIES)('shows both decimals of %s', (currency) => {
   expect(createFormatters('en', currency).formatMoney(1005)).toContain('10.05');
 });
 

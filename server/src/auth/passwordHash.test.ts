@@ -5,7 +5,7 @@ import {
   verifyPassword,
 } from './passwordHash';
 
-const hashQuickly = (password: string) => hashPassword(password, MIN_PASSWORD_HASH_COST);
+const hashPasswordAtMinCost = (password: string) => hashPassword(password, MIN_PASSWORD_HASH_COST);
 
 it('verifies a password hashed at the production cost', async () => {
   const hash = await hashPassword('first password', PASSWORD_HASH_COST);
@@ -14,13 +14,17 @@ it('verifies a password hashed at the production cost', async () => {
 
 it('refuses a long password that differs only in its last character', async () => {
   const prefix = 'x'.repeat(199);
-  expect(await verifyPassword(`${prefix}b`, await hashQuickly(`${prefix}a`))).toBe(false);
+  expect(await verifyPassword(`${prefix}b`, await hashPasswordAtMinCost(`${prefix}a`))).toBe(false);
 });
 
 it('salts each hash', async () => {
-  expect(await hashQuickly('first password')).not.toBe(await hashQuickly('first password'));
+  expect(await hashPasswordAtMinCost('first password')).not.toBe(
+    await hashPasswordAtMinCost('first password'),
+  );
 });
 
 it('accepts an accented letter in either Unicode form', async () => {
-  expect(await verifyPassword('perche\u0301 no', await hashQuickly('perch\u00e9 no'))).toBe(true);
+  expect(
+    await verifyPassword('perche\u0301 no', await hashPasswordAtMinCost('perch\u00e9 no')),
+  ).toBe(true);
 });

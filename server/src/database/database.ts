@@ -75,7 +75,7 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
         client.release();
         return result;
       } catch (error) {
-        // Destroying the connection rolls back, and works on one that no longer answers.
+        // Destroying the connection rolls back, and works on one that no longer responds.
         client.release(true);
         throw error;
       }

@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 const MIGRATIONS_DIRECTORY = join(__dirname, '../../migrations');
 
 /**
- * Applies pending migrations; processes that start together take turns. Runs node-pg-migrate's
+ * Applies pending migrations; concurrent processes wait for its lock. Runs node-pg-migrate's
  * command, because its API is an ES module, which Jest cannot load.
  */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {

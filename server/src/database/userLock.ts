@@ -10,8 +10,8 @@ export const LATEST_CURSOR_SQL = `coalesce(
 
 /**
  * Runs `operation` in a transaction that holds the user's row lock; resolves to undefined if the
- * user does not exist. Every write to `records` goes through it, so a user's cursors commit in
- * ascending order and a pull never passes a value that has yet to commit.
+ * user does not exist. Every write that issues a cursor goes through it, so a user's cursors commit
+ * in ascending order and a pull never passes a value that has yet to commit.
  */
 export function runWithUserLock<T>(
   database: Database,

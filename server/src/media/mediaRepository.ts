@@ -9,12 +9,12 @@ export interface PurgeOptions {
 
 /**
  * A file expires with the tombstone of its attachment or of its job. A line or attachment that is
- * newer than a job's tombstone restores the job, so the job's files then stay.
+ * newer than a job's tombstone restores the job, so the job's files are then kept.
  */
 export interface MediaRepository {
   /** The `sizeBytes` of the user's attachment record, if there is one. */
   findAttachmentSize(userId: string, attachmentId: string): Promise<number | undefined>;
-  /** Sets the attachment's `remoteKey` and advances its cursor. False if the user is gone. */
+  /** Sets the attachment's `remoteKey` and advances its cursor. False for an unknown user. */
   saveRemoteKey(key: FileKey, attachmentId: string, now: number): Promise<boolean>;
   hasRemoteKey(key: FileKey): Promise<boolean>;
 

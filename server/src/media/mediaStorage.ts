@@ -15,7 +15,7 @@ export interface MediaStorage {
   /** Creates or replaces the file once `content` has ended. If it throws, nothing changes. */
   writeFile(key: FileKey, content: AsyncIterable<Uint8Array>): Promise<void>;
   openFile(key: FileKey): Promise<StoredFile | undefined>;
-  /** Succeeds if the file is already gone. */
+  /** Succeeds if the file does not exist. */
   deleteFile(key: FileKey): Promise<void>;
   deleteUserFiles(userId: string): Promise<void>;
   /** Deletes the partial uploads, left by a killed process, last written before `cutoff`. */

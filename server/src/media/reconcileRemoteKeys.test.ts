@@ -3,7 +3,7 @@ import { expectError, setUpDatabase, setUpDirectory, setUpServer } from '../test
 import { openDiskMediaStorage } from './diskMediaStorage';
 import { reconcileRemoteKeys } from './reconcileRemoteKeys';
 
-it('a run with the right directory undoes a run with an empty one', async () => {
+it('a run with the correct directory undoes a run with an empty one', async () => {
   const { url } = await setUpDatabase();
   const { dependencies, createAccount } = await setUpServer({ databaseUrl: url });
   const client = await createAccount();

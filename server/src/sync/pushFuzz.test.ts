@@ -87,7 +87,7 @@ it('a batch of mutated ops stores the newest valid versions and rejects the inva
   await fc.assert(property, PARAMETERS);
 });
 
-it('a body with corrupted bytes is answered with 200 or 400', async () => {
+it('a body with corrupted bytes gets 200 or 400', async () => {
   const client = await server.createAccount();
   const validBody = JSON.stringify({ since: 0, ops: VALID_OPS });
   const offsetArbitrary = fc.nat(validBody.length - 1);

@@ -53,7 +53,7 @@ export class TestClient {
     return { status, headers, body: isJson ? JSON.parse(bytes.toString()) : bytes };
   }
 
-  /** Opens a request whose body the caller writes, ends or cuts off. */
+  /** Opens a request whose body the caller writes, ends or destroys. */
   openRequest(method: string, path: string, headers: Record<string, string> = {}): ClientRequest {
     const options = { method, headers: { ...this.buildHeaders(), ...headers } };
     return request(this.url + path, options).on('error', () => {});

@@ -11,29 +11,29 @@ function hasConflict(phrases: Phrase[], kind: 'rate' | 'discount' | 'markup'): b
 }
 
 /** Reads "2 ore tariffa 35, 1 ora tariffa 50" as two entries with a rate each. */
-function tieRatesToHours(cursor: Cursor, phrases: Phrase[]): Phrase[] | undefined {
-  const tiedPhrases: Phrase[] = [];
+function bindRatesToHours(cursor: Cursor, phrases: Phrase[]): Phrase[] | undefined {
+  const boundPhrases: Phrase[] = [];
   for (const phrase of phrases) {
     if (phrase.kind !== 'rate') {
-      tiedPhrases.push(phrase);
+      boundPhrases.push(phrase);
       continue;
     }
-    const labour = tiedPhrases.pop();
+    const labour = boundPhrases.pop();
     if (labour?.kind !== 'labour' || labour.value.rateCents !== undefined) return undefined;
     const description = { start: labour.end, end: phrase.start };
     if (getHead(cursor, description, isSentenceEnd).end < description.end) return undefined;
     const value = { ...labour.value, rateCents: phrase.value };
-    tiedPhrases.push({ ...labour, value, description, end: phrase.end });
+    boundPhrases.push({ ...labour, value, description, end: phrase.end });
   }
-  return tiedPhrases;
+  return boundPhrases;
 }
 
 /** Removes rates, discounts and markups that contradict each other. */
 export function rejectConflictingValues(cursor: Cursor, allPhrases: Phrase[]): Phrase[] {
-  const tiedPhrases = hasConflict(allPhrases, 'rate')
-    ? tieRatesToHours(cursor, allPhrases)
+  const boundPhrases = hasConflict(allPhrases, 'rate')
+    ? bindRatesToHours(cursor, allPhrases)
     : undefined;
-  const phrases = tiedPhrases ?? allPhrases;
+  const phrases = boundPhrases ?? allPhrases;
   const rejectedKinds: Phrase['kind'][] = (['rate', 'discount', 'markup'] as const).filter((kind) =>
     hasConflict(phrases, kind),
   );

@@ -21,14 +21,14 @@ function acceptSumSuffix(cursor: Cursor): boolean {
 }
 
 /** "a 35 euro l'ora", "at a rate of 40", "alla tariffa di 40". */
-function readExplicitTiedRate(cursor: Cursor): number | undefined {
+function readExplicitBoundRate(cursor: Cursor): number | undefined {
   cursor.acceptKind('comma');
   if (!cursor.accept('atRate') && !cursor.accept('at')) return undefined;
   return readExplicitRate(cursor);
 }
 
 /** "a 35 euro", "at 40", "x 40 €". */
-function readImplicitTiedRate(cursor: Cursor): number | undefined {
+function readImplicitBoundRate(cursor: Cursor): number | undefined {
   cursor.acceptKind('comma');
   const hasLink = cursor.accept('at') || (cursor.accept('timesSign') && cursor.matches(readMoney));
   return hasLink && !cursor.matches(acceptHouseNumber) ? readRateValue(cursor) : undefined;
@@ -58,13 +58,13 @@ function isAtDescriptionEnd(cursor: Cursor): boolean {
 }
 
 /** The rate of the hours before it, possibly after a description of the work. */
-function readTiedRate(cursor: Cursor): { rateCents: number; description: Span } | undefined {
+function readBoundRate(cursor: Cursor): { rateCents: number; description: Span } | undefined {
   const start = cursor.index;
   const activityEnd = findActivityEnd(cursor);
   for (let end = start; end <= start + MAX_DESCRIPTION_WORDS; end++) {
     const rateCents =
-      cursor.attempt(readExplicitTiedRate) ??
-      (end <= activityEnd ? cursor.attempt(readImplicitTiedRate) : undefined);
+      cursor.attempt(readExplicitBoundRate) ??
+      (end <= activityEnd ? cursor.attempt(readImplicitBoundRate) : undefined);
     if (rateCents !== undefined) return { rateCents, description: { start, end } };
     if (isAtDescriptionEnd(cursor) || !cursor.acceptKind('word')) break;
   }
@@ -82,7 +82,7 @@ export function readLabour(cursor: Cursor): PhraseContent | undefined {
 
   cursor.attempt(acceptLabourSuffix);
   const isSum = cursor.attempt(acceptSumSuffix) || hasSumLabel;
-  const rate = cursor.attempt(readTiedRate);
+  const rate = cursor.attempt(readBoundRate);
   if (!Number.isInteger(minutes)) return NOTE;
   if (!rate) return { kind: 'labour', value: { minutes }, isSum };
   return {

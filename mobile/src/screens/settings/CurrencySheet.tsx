@@ -1,4 +1,4 @@
-import { CURRENCIES, type Currency } from '@mastrino/core';
+import { SUPPORTED_CURRENCIES, type Currency } from '@mastrino/core';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,7 +26,7 @@ export function CurrencySheet({ onClose }: { onClose: () => void }) {
     <Sheet title={t('settings.currency')} onClose={onClose}>
       <Notice tone="warning" message={t('settings.currencyHint')} />
       <View>
-        {CURRENCIES.map((currency) => (
+        {SUPPORTED_CURRENCIES.map((currency) => (
           <ListRow
             key={currency}
             leading={<Avatar text={currency} tone="neutral" size={44} />}

@@ -40,7 +40,7 @@ function hasSignPrefix({ tokens }: Cursor, { start, end }: Span): boolean {
 }
 
 /** "2 o 3 ore", "due tre ore", "2 x 3 hours", "point five hours". */
-function followsStrayNumber(cursor: Cursor, gap: Span): boolean {
+function followsUnparsedNumber(cursor: Cursor, gap: Span): boolean {
   const clause = getTail(cursor, gap);
   if (
     clause.start === clause.end ||
@@ -67,7 +67,7 @@ function acceptPossibleCents(cursor: Cursor): boolean {
 }
 
 /** "tariffa 35 o 40", "at two fifty", "3 ore 120 euro", "10 viti a 0,035". */
-function precedesStrayNumber(cursor: Cursor, phrase: Phrase, next: Phrase | undefined): boolean {
+function precedesUnparsedNumber(cursor: Cursor, phrase: Phrase, next: Phrase | undefined): boolean {
   const endsWithCurrency = endsWithTerm(cursor, phrase, 'currency');
   const hasComma = cursor.moveTo(phrase.end).acceptKind('comma');
   const needsPrice = isUnpricedMaterial(phrase) || isUnpricedLabour(phrase);
@@ -80,7 +80,7 @@ function precedesStrayNumber(cursor: Cursor, phrase: Phrase, next: Phrase | unde
 }
 
 /** "3 tins of Farrow and Ball at 52", "2 ore in cucina a 35 euro", "3 prese ricarico 5 euro". */
-function precedesStrayPrice(cursor: Cursor, phrase: Phrase, gap: Span): boolean {
+function precedesUnparsedPrice(cursor: Cursor, phrase: Phrase, gap: Span): boolean {
   const clause = getHead(cursor, gap);
   const acceptPriceStart = () =>
     cursor.accept('at') && cursor.index < gap.end && isAtAmount(cursor);
@@ -130,9 +130,9 @@ export function rejectIncompletePhrases(cursor: Cursor, phrases: Phrase[]): Phra
     const gapAfter = getGapBefore(cursor, phrases, index + 1);
     const isIncomplete =
       hasSignPrefix(cursor, gapBefore) ||
-      followsStrayNumber(cursor, gapBefore) ||
-      precedesStrayNumber(cursor, phrase, phrases[index + 1]) ||
-      precedesStrayPrice(cursor, phrase, gapAfter) ||
+      followsUnparsedNumber(cursor, gapBefore) ||
+      precedesUnparsedNumber(cursor, phrase, phrases[index + 1]) ||
+      precedesUnparsedPrice(cursor, phrase, gapAfter) ||
       isAmbiguousPair(cursor, phrases[index - 1], phrase) ||
       isAmbiguousPair(cursor, phrase, phrases[index + 1]);
     return isIncomplete ? convertToNote(phrase) : phrase;
