@@ -4,12 +4,11 @@ import {
   buildLabourEntry,
   buildPriceListItem,
 } from '@mastrino/core/testing';
+import { getLocalDate } from '@mastrino/mobile/src/utils/calendar';
 import type { Locator } from 'playwright-core';
 import { addLabour, addMaterial, confirmLine, startJobForNewClient } from '../support/jobSteps';
-import type { Phone } from '../support/Phone';
+import { SMALL_VIEWPORT, type Phone } from '../support/Phone';
 import { setUpEnvironment } from '../support/setUpEnvironment';
-
-const SMALL_VIEWPORT = { width: 360, height: 640 };
 
 const environment = setUpEnvironment();
 
@@ -126,11 +125,11 @@ it('the calendar of a small phone shows the whole sixth week of a month', async 
   await phone.expectVisible('31 Aug 2026');
 });
 
-it("a long client name leaves the client's total whole on Home", async () => {
+it("a long client name does not truncate the client's total on Home", async () => {
   const name = 'Condominio Residenza Le Terrazze del Parco, scala B';
   const account = await environment.createAccount([
     { entity: 'client', record: buildClient({ name }) },
-    { entity: 'job', record: buildJob() },
+    { entity: 'job', record: buildJob({ date: getLocalDate() }) },
     { entity: 'labourEntry', record: buildLabourEntry() },
   ]);
   const phone = await environment.openPhone(account, { viewport: SMALL_VIEWPORT });

@@ -1,4 +1,5 @@
 import { buildClient, buildJob, buildLabourEntry } from '@mastrino/core/testing';
+import { getLocalDate } from '@mastrino/mobile/src/utils/calendar';
 import { readPdfPages, readZip } from '../support/fileReaders';
 import { expireTrial, tapUnlockPro } from '../support/proSteps';
 import { setUpEnvironment } from '../support/setUpEnvironment';
@@ -9,7 +10,7 @@ const environment = setUpEnvironment();
 async function openExpiredAccount() {
   const account = await environment.createAccount([
     { entity: 'client', record: buildClient() },
-    { entity: 'job', record: buildJob() },
+    { entity: 'job', record: buildJob({ date: getLocalDate() }) },
     { entity: 'labourEntry', record: buildLabourEntry() },
   ]);
   const phone = await environment.openPhone(account);
