@@ -4,7 +4,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../hooks/useFormatters';
-import { useTables } from '../hooks/useTables';
+import { useClientName, useTables } from '../hooks/useTables';
+import { getJobTitle } from '../i18n/getJobTitle';
 import type { LocalJob } from '../stores/recordStore';
 import { groupAttachmentsByJob } from '../stores/selectors';
 import { SPACING, useColors } from '../theme';
@@ -23,7 +24,7 @@ export const JobRow = memo(function JobRow({ job, showsClient }: JobRowProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { formatMoney, formatWeekday, formatDuration } = useFormatters();
-  const clientName = useTables((tables) => tables.client.get(job.clientId)?.name);
+  const clientName = useClientName(job.clientId);
   const attachmentCount = useTables(
     (tables) => groupAttachmentsByJob(tables.attachment).get(job.id)?.length,
   );
@@ -35,7 +36,7 @@ export const JobRow = memo(function JobRow({ job, showsClient }: JobRowProps) {
   return (
     <ListRow
       leading={<DayAvatar date={job.date} />}
-      title={job.title || t('common.untitledJob')}
+      title={getJobTitle(job, t)}
       trailing={formatMoney(job.totals.total)}
       onPress={() => router.navigate(`/jobs/${job.id}`)}
       subtitle={

@@ -1,7 +1,7 @@
 import type { Settings } from '@mastrino/core';
 import { useStore } from 'zustand';
 import type { Table, TableName, Tables } from '../stores/recordStore';
-import { getSettings } from '../stores/selectors';
+import { getSettings, hasCompletedFirstSync } from '../stores/selectors';
 import { useAccount } from './useAccount';
 
 /** Re-renders when the result of `select` changes identity, so `select` must not build a new object. */
@@ -15,4 +15,12 @@ export function useTable<T extends TableName>(tableName: T): Table<T> {
 
 export function useSettings(): Settings {
   return useTables((tables) => getSettings(tables.settings));
+}
+
+export function useClientName(clientId: string | undefined): string | undefined {
+  return useTables((tables) => tables.client.get(clientId ?? '')?.name);
+}
+
+export function useHasCompletedFirstSync(): boolean {
+  return useTables((tables) => hasCompletedFirstSync(tables.syncCheckpoint));
 }

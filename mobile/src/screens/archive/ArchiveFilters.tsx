@@ -9,7 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { MonthSheet } from '../../components/MonthSheet';
 import { Pill, PillRow } from '../../components/Pill';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useTables } from '../../hooks/useTables';
+import { useClientName } from '../../hooks/useTables';
 import type { ArchiveFilter } from '../../services/archive/archiveSearch';
 
 interface ArchiveFiltersProps {
@@ -20,7 +20,7 @@ interface ArchiveFiltersProps {
 export function ArchiveFilters({ filter: { month, clientId }, onChange }: ArchiveFiltersProps) {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
-  const clientName = useTables((tables) => tables.client.get(clientId ?? '')?.name);
+  const clientName = useClientName(clientId);
   const [openSheet, setOpenSheet] = useState<'month' | 'client'>();
   const closeSheet = () => setOpenSheet(undefined);
 

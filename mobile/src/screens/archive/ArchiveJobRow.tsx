@@ -4,18 +4,19 @@ import { DayAvatar } from '../../components/JobRow';
 import { ListRow } from '../../components/ListRow';
 import { Typography } from '../../components/Typography';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useTables } from '../../hooks/useTables';
+import { useClientName } from '../../hooks/useTables';
+import { getJobTitle } from '../../i18n/getJobTitle';
 import type { LocalJob } from '../../stores/recordStore';
 
 /** Shows fewer details than `JobRow`, to leave room for the menu button. */
 export function ArchiveJobRow({ job }: { job: LocalJob }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const clientName = useTables((tables) => tables.client.get(job.clientId)?.name);
+  const clientName = useClientName(job.clientId);
   return (
     <ListRow
       leading={<DayAvatar date={job.date} />}
-      title={job.title || t('common.untitledJob')}
+      title={getJobTitle(job, t)}
       subtitle={
         <>
           <Typography color="onSurfaceVariant" numberOfLines={1}>

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useTables } from '../../hooks/useTables';
+import { useClientName } from '../../hooks/useTables';
+import { getJobTitle } from '../../i18n/getJobTitle';
 import { isSummaryItem, type ArchiveItem } from './useArchive';
 
 /** A summary's client, or a job's title. */
 export function useItemName(item: ArchiveItem): string {
   const { t } = useTranslation();
-  const clientName = useTables((tables) => tables.client.get(item.clientId)?.name);
+  const clientName = useClientName(item.clientId);
   if (isSummaryItem(item)) return clientName ?? t('summaries.summary');
-  return item.title || t('common.untitledJob');
+  return getJobTitle(item, t);
 }

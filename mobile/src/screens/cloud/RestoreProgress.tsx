@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { Card } from '../../components/Card';
 import { Typography } from '../../components/Typography';
-import { useTables } from '../../hooks/useTables';
-import { hasCompletedFirstSync, listActiveRecords } from '../../stores/selectors';
+import { useHasCompletedFirstSync, useTables } from '../../hooks/useTables';
+import { listActiveRecords } from '../../stores/selectors';
 import { useSyncStatus } from './useSyncStatus';
 
 /** Shown until the first sync on this device has ended. */
 export function RestoreProgress() {
-  const isRestored = useTables((tables) => hasCompletedFirstSync(tables.syncCheckpoint));
+  const isRestored = useHasCompletedFirstSync();
   return isRestored ? null : <RestoreProgressCard />;
 }
 

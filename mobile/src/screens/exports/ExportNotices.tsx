@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
-import { useSettings, useTables } from '../../hooks/useTables';
-import { hasCompletedFirstSync } from '../../stores/selectors';
+import { useHasCompletedFirstSync, useSettings } from '../../hooks/useTables';
 
 /** Tells the user, before exporting, what the documents would lack. */
 export function ExportNotices() {
   const { t } = useTranslation();
-  const isRestored = useTables((tables) => hasCompletedFirstSync(tables.syncCheckpoint));
+  const isRestored = useHasCompletedFirstSync();
   const businessName = useSettings().name;
 
   if (!isRestored) return <Notice tone="warning" message={t('exports.restoreIncomplete')} />;

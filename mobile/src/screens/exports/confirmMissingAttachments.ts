@@ -1,5 +1,6 @@
 import { requestConfirmation } from '../../components/ConfirmationDialog';
-import { getJobTitle, type DocumentLocale } from '../../services/documents/documentLocale';
+import { getJobTitle } from '../../i18n/getJobTitle';
+import type { DocumentLocale } from '../../services/documents/documentLocale';
 import type { MissingAttachment } from '../../services/exports/exportTask';
 import { groupByKey } from '../../utils/collections';
 
@@ -11,7 +12,7 @@ export function confirmMissingAttachments(
   const { t, formatters } = locale;
 
   function describeAttachment({ attachment, job, clientName }: MissingAttachment): string {
-    const origin = [clientName, getJobTitle(job, locale), formatters.formatShortDate(job.date)];
+    const origin = [clientName, getJobTitle(job, t), formatters.formatShortDate(job.date)];
     return `• ${attachment.fileName} (${origin.filter(Boolean).join(', ')})`;
   }
 

@@ -6,8 +6,7 @@ import { JobRow } from '../../components/JobRow';
 import { Screen } from '../../components/Screen';
 import { SectionedList } from '../../components/SectionedList';
 import { useOpenNewJob } from '../../hooks/useOpenNewJob';
-import { useTables } from '../../hooks/useTables';
-import { hasCompletedFirstSync } from '../../stores/selectors';
+import { useHasCompletedFirstSync } from '../../hooks/useTables';
 import { RestoreProgress } from '../cloud/RestoreProgress';
 import { SyncBadge } from '../cloud/SyncBadge';
 import { EntitlementBadge } from '../pro/EntitlementBadge';
@@ -20,7 +19,7 @@ import { useHomeMonth } from './useHomeMonth';
 export function HomeScreen() {
   const { t } = useTranslation();
   const { month, jobs, sections } = useHomeMonth();
-  const isRestored = useTables((tables) => hasCompletedFirstSync(tables.syncCheckpoint));
+  const isRestored = useHasCompletedFirstSync();
   const openNewJob = useOpenNewJob();
   return (
     <Screen

@@ -12,7 +12,7 @@ import { Pill, PillRow } from '../../components/Pill';
 import { SelectField } from '../../components/SelectField';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useTables } from '../../hooks/useTables';
+import { useClientName } from '../../hooks/useTables';
 import { describeDate } from '../../i18n/describeDate';
 import { listRecentClients } from '../../services/jobs/recentJobs';
 import { DateSheet } from './DateSheet';
@@ -30,7 +30,7 @@ export function ClientAndDateFields({
   const { database } = useAccount();
   const { field: clientField, fieldState } = useController({ control, name: 'clientId' });
   const { field: dateField } = useController({ control, name: 'date' });
-  const clientName = useTables((tables) => tables.client.get(clientField.value)?.name);
+  const clientName = useClientName(clientField.value);
   const [openSheet, setOpenSheet] = useState<'client' | 'newClient' | 'date'>();
   const [newClientName, setNewClientName] = useState('');
   // Fixed at the start, so that choosing a client moves nothing under the user's thumb.

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { Typography } from '../../components/Typography';
 import { useFormatters } from '../../hooks/useFormatters';
+import { getJobTitle } from '../../i18n/getJobTitle';
 import type { BillingConflict } from '../../services/summaries/billingConflicts';
 import type { LocalJob } from '../../stores/recordStore';
 import { useColors } from '../../theme';
@@ -25,7 +26,7 @@ export function SelectableJobRow({ job, conflict, isSelected, onChange }: Select
   return (
     <ListRow
       leading={<Icon size={24} color={isSelected ? colors.primary : colors.outline} />}
-      title={job.title || t('common.untitledJob')}
+      title={getJobTitle(job, t)}
       trailing={formatMoney(job.totals.total)}
       isChecked={isSelected}
       onPress={() => onChange(!isSelected)}

@@ -6,7 +6,7 @@ import { ClientHeading } from '../../components/ClientHeading';
 import { TotalsFigures } from '../../components/TotalsFigures';
 import { Typography } from '../../components/Typography';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useTables } from '../../hooks/useTables';
+import { useClientName } from '../../hooks/useTables';
 import type { SummaryDetails } from '../../services/summaries/summaryDetails';
 import { RADIUS, SPACING, TONES, useColors } from '../../theme';
 import { describeCoverage } from './describeCoverage';
@@ -15,7 +15,7 @@ export function SummaryCard({ details: { summary, snapshot } }: { details: Summa
   const { t } = useTranslation();
   const colors = useColors();
   const formatters = useFormatters();
-  const clientName = useTables((tables) => tables.client.get(summary.clientId)?.name);
+  const clientName = useClientName(summary.clientId);
   const totals = sumJobTotals(snapshot.jobs);
   const isArchived = summary.status === 'archived';
   const { background, foreground } = TONES[isArchived ? 'primary' : 'neutral'];

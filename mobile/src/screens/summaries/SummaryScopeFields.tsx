@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { MonthRangeFields } from '../../components/MonthRangeFields';
 import { Notice } from '../../components/Notice';
 import { SelectField } from '../../components/SelectField';
-import { useTables } from '../../hooks/useTables';
+import { useClientName } from '../../hooks/useTables';
 import type { SummaryFormController } from './useSummaryForm';
 
 interface SummaryScopeFieldsProps {
@@ -13,7 +13,7 @@ interface SummaryScopeFieldsProps {
 export function SummaryScopeFields({ form, onPressClient }: SummaryScopeFieldsProps) {
   const { t } = useTranslation();
   const { fields, unsentJobsOutsideRange } = form;
-  const clientName = useTables((tables) => tables.client.get(fields.clientId)?.name);
+  const clientName = useClientName(fields.clientId);
   return (
     <>
       <SelectField

@@ -4,7 +4,7 @@ import { Avatar, getInitials } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import { Typography } from '../../components/Typography';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useTables } from '../../hooks/useTables';
+import { useClientName } from '../../hooks/useTables';
 import type { WorkOverview } from '../../services/summaries/summaryOverviews';
 import { describeCoverage } from './describeCoverage';
 
@@ -13,7 +13,7 @@ export function WorkOverviewRow({ overview }: { overview: WorkOverview }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { clientId, summary, isChangedSinceSent } = overview;
-  const clientName = useTables((tables) => tables.client.get(clientId)?.name) ?? t('common.client');
+  const clientName = useClientName(clientId) ?? t('common.client');
   const sentAt = summary?.lastSharedAt;
 
   return (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { showToast } from '../../components/Toasts';
 import { useTables } from '../../hooks/useTables';
+import { getJobTitle } from '../../i18n/getJobTitle';
 import { listDroppedJobs } from '../../services/summaries/summaryJobs';
 
 /** Shows a toast when a job of the open `summary` is deleted or moved to another client. */
@@ -20,7 +21,7 @@ export function useDroppedJobToast(summary: Summary): void {
     const [job] = newJobs;
     if (!job || !isOpen) return;
 
-    const title = job.title || t('common.untitledJob');
+    const title = getJobTitle(job, t);
     showToast(
       newJobs.length > 1
         ? t('summaries.dropped.several', { count: newJobs.length })

@@ -5,6 +5,7 @@ import { showToast } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
+import { getJobTitle } from '../../i18n/getJobTitle';
 import type { ExportFormat } from '../../services/exports/exportFormats';
 import { completeSummaryShare, prepareSummaryShare } from '../../services/summaries/summaryShare';
 import { useDocumentShare } from '../exports/useDocumentShare';
@@ -21,7 +22,7 @@ export function useSummaryShare() {
 
   function confirmSendingAgain(jobs: Job[]): Promise<boolean> {
     const lines = jobs.slice(0, MAX_NAMED_JOB_COUNT).map((job) => {
-      const title = job.title || t('common.untitledJob');
+      const title = getJobTitle(job, t);
       return `• ${title}, ${formatShortDate(job.date)}, ${formatMoney(job.totals.total)}`;
     });
     if (jobs.length > lines.length)

@@ -38,10 +38,6 @@ export function describePeriod({ fromMonth, toMonth }: MonthRange, formatters: F
   return fromMonth === toMonth ? lastMonth : `${formatters.formatMonth(fromMonth)} – ${lastMonth}`;
 }
 
-export function getJobTitle(job: { title: string }, { t }: DocumentLocale): string {
-  return job.title || t('common.untitledJob');
-}
-
 export function describeDiscount(
   { discountPct }: DocumentJob,
   { t, formatters }: Pick<DocumentLocale, 't' | 'formatters'>,

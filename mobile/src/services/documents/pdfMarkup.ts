@@ -1,10 +1,10 @@
 import type { BillingDetails } from '@mastrino/core';
 import { describePricePerUnit, describeQuantity } from '../../i18n/describeLines';
+import { getJobTitle } from '../../i18n/getJobTitle';
 import type { DocumentContent, DocumentJob } from './documentContent';
 import {
   describeDiscount,
   describePeriod,
-  getJobTitle,
   groupBillingFields,
   type DocumentLocale,
 } from './documentLocale';
@@ -127,7 +127,7 @@ function renderJob(job: DocumentJob, jobNumber: number, locale: DocumentLocale):
   return html`<section class="job ${isShort && 'unbroken'}">
     <div class="job-heading">
       <span class="job-number">${jobNumber}</span>
-      <h2>${getJobTitle(job, locale)}</h2>
+      <h2>${getJobTitle(job, t)}</h2>
       <span class="detail">${formatLongDate(job.date)}</span>
     </div>
     ${description && html`<p class="detail multiline description">${description}</p>`}

@@ -1,11 +1,11 @@
 import type { BillingDetails } from '@mastrino/core';
 import { compact } from 'es-toolkit/array';
 import type { Workbook } from 'exceljs';
+import { getJobTitle } from '../../i18n/getJobTitle';
 import type { DocumentContent, DocumentJob } from './documentContent';
 import {
   describeDiscount,
   describePeriod,
-  getJobTitle,
   groupBillingFields,
   type DocumentLocale,
 } from './documentLocale';
@@ -50,7 +50,7 @@ function buildJobCells(job: DocumentJob, jobIndex: number, locale: DocumentLocal
     number: jobIndex + 1,
     // exceljs writes a Date's UTC value.
     date: new Date(`${job.date}T00:00:00Z`),
-    title: getJobTitle(job, locale),
+    title: getJobTitle(job, locale.t),
   };
 }
 
