@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../hooks/useFormatters';
-import type { MonthRange } from '../services/documents/documentSnapshot';
 import { SPACING } from '../theme';
+import type { MonthRange } from '../utils/monthRanges';
 import { MonthSheet } from './MonthSheet';
 import { SelectField } from './SelectField';
 
@@ -17,7 +17,7 @@ interface MonthRangeFieldsProps {
 /** Moving one bound past the other moves both, so the range is always valid. */
 export function MonthRangeFields({ range, onChange }: MonthRangeFieldsProps) {
   const { t } = useTranslation();
-  const { formatShortMonth } = useFormatters();
+  const { formatShortMonthAndYear } = useFormatters();
   const [editedBound, setEditedBound] = useState<keyof MonthRange>();
 
   function changeBound(bound: keyof MonthRange, month: string) {
@@ -31,7 +31,7 @@ export function MonthRangeFields({ range, onChange }: MonthRangeFieldsProps) {
         <View key={bound} style={styles.field}>
           <SelectField
             label={t(`exports.${bound}`)}
-            value={`${formatShortMonth(range[bound])} ${range[bound].slice(0, 4)}`}
+            value={formatShortMonthAndYear(range[bound])}
             onPress={() => setEditedBound(bound)}
           />
         </View>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../hooks/useFormatters';
 import { RADIUS, SPACING, useColors } from '../theme';
-import { addMonths, getCurrentMonth } from '../utils/calendar';
+import { addMonths, getCurrentMonth, getYearOfMonth } from '../utils/calendar';
 import { ActionButton } from './ActionButton';
 import { Sheet } from './Sheet';
 import { StepNavigator } from './StepNavigator';
@@ -25,7 +25,9 @@ export function MonthSheet({ title, selectedMonth, onSelect, onClose, children }
   const { t } = useTranslation();
   const colors = useColors();
   const { formatMonth, formatShortMonth } = useFormatters();
-  const [year, setYear] = useState(() => Number((selectedMonth ?? getCurrentMonth()).slice(0, 4)));
+  const [year, setYear] = useState(() =>
+    Number(getYearOfMonth(selectedMonth ?? getCurrentMonth())),
+  );
 
   function selectMonth(month: string) {
     onSelect(month);

@@ -1,12 +1,12 @@
 import { LIMITS, type Summary } from '@mastrino/core';
 import { z } from 'zod';
 import { listOpenJobIds } from '../services/summaries/jobSelection';
-import { extendRangeToJobs } from '../services/summaries/monthRanges';
 import { listSummaryJobs } from '../services/summaries/summaryJobs';
 import type { SummaryFields } from '../services/summaries/summaryLifecycle';
 import { listUnsentWork } from '../services/summaries/summaryOverviews';
 import type { Tables } from '../stores/recordStore';
 import { getCurrentMonth } from '../utils/calendar';
+import { extendRangeToJobs } from '../utils/monthRanges';
 import type { ValidationCode } from './fields';
 
 export const summaryFormSchema = z.object({

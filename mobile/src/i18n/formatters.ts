@@ -1,13 +1,10 @@
 import type { Currency, DecimalMark } from '@mastrino/core';
 import dayjs from 'dayjs';
 import 'dayjs/locale/it';
+import { upperFirst } from 'es-toolkit';
 import type { Language } from './languages';
 
 export type Formatters = ReturnType<typeof createFormatters>;
-
-function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 /** "1 h 30 min". The symbols are the same in every language, and `parseDuration` reads them back. */
 function formatDuration(totalMinutes: number): string {
@@ -30,7 +27,7 @@ export function createFormatters(language: Language, currency: Currency) {
   /** Without thousands separators, so that it also serves as a field's text. */
   const formatDecimal = (value: number | string) => String(value).replace('.', decimalMark);
   const createDateFormatter = (pattern: string) => (date: string | number) =>
-    capitalize(dayjs(date).locale(language).format(pattern));
+    upperFirst(dayjs(date).locale(language).format(pattern));
 
   return {
     language,
@@ -52,6 +49,7 @@ export function createFormatters(language: Language, currency: Currency) {
         : `${formatDecimal(Math.ceil((sizeBytes / 1024 / 1024) * 10) / 10)} MB`,
     formatMonth: createDateFormatter('MMMM YYYY'),
     formatShortMonth: createDateFormatter('MMM'),
+    formatShortMonthAndYear: createDateFormatter('MMM YYYY'),
     formatWeekday: createDateFormatter('ddd'),
     formatDayAndMonth: createDateFormatter('ddd D MMM'),
     formatShortDate: createDateFormatter('D MMM YYYY'),

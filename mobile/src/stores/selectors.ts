@@ -7,6 +7,7 @@ import {
   type Settings,
 } from '@mastrino/core';
 import { compareStrings, groupByKey, memoizeByIdentity } from '../utils/collections';
+import { isMonthInRange, type MonthRange } from '../utils/monthRanges';
 import { compareByName } from '../utils/search';
 import type { LocalJob, SyncCheckpoint, Table } from './recordStore';
 
@@ -70,4 +71,15 @@ export const groupAttachmentsByJob = memoizeByIdentity(
 /** Ids sort by creation time, so within a day the latest job is first and an edit moves no row. */
 export function compareJobsNewestFirst(left: LocalJob, right: LocalJob): number {
   return compareStrings(right.date, left.date) || compareStrings(right.id, left.id);
+}
+
+/** Newest first. */
+export function listClientJobsInRange(
+  jobTable: Table<'job'>,
+  clientId: string,
+  range: MonthRange,
+): LocalJob[] {
+  return (groupJobsByClient(jobTable).get(clientId) ?? [])
+    .filter((job) => isMonthInRange(job.month, range))
+    .sort(compareJobsNewestFirst);
 }

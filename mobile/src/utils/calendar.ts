@@ -10,6 +10,10 @@ export function getMonthOfDate(date: string): string {
   return date.slice(0, 7);
 }
 
+export function getYearOfMonth(month: string): string {
+  return month.slice(0, 4);
+}
+
 export function getCurrentMonth(): string {
   return getMonthOfDate(getLocalDate());
 }

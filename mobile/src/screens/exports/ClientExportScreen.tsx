@@ -16,6 +16,7 @@ import { TotalsFigures } from '../../components/TotalsFigures';
 import { useFormatters } from '../../hooks/useFormatters';
 import { DOCUMENT_FORMATS } from '../../services/exports/exportFormats';
 import { SPACING } from '../../theme';
+import { getYearOfMonth } from '../../utils/calendar';
 import { NotFoundScreen } from '../root/NotFoundScreen';
 import { ExportBar } from './ExportBar';
 import { ExportNotices } from './ExportNotices';
@@ -26,13 +27,12 @@ import { useJobCountsText } from './useJobCountsText';
 
 export function ClientExportScreen() {
   const { t } = useTranslation();
-  const { formatShortMonth } = useFormatters();
+  const { formatShortMonthAndYear } = useFormatters();
   const describeJobCounts = useJobCountsText();
   const { clientId } = useLocalSearchParams<{ clientId: string }>();
   const clientExport = useClientExport(clientId);
   const { client, jobs, latestMonth, startExport } = clientExport;
   if (!client) return <NotFoundScreen />;
-  const latestYear = latestMonth.slice(0, 4);
 
   return (
     <Screen title={t('clients.export')}>
@@ -47,8 +47,8 @@ export function ClientExportScreen() {
             </Card>
             <SegmentedControl
               options={[
-                { value: 'month', label: `${formatShortMonth(latestMonth)} ${latestYear}` },
-                { value: 'year', label: latestYear },
+                { value: 'month', label: formatShortMonthAndYear(latestMonth) },
+                { value: 'year', label: getYearOfMonth(latestMonth) },
                 { value: 'all', label: t('exports.allJobs') },
               ]}
               value={clientExport.preset}

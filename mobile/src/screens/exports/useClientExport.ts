@@ -1,13 +1,10 @@
 import { useMemo, useState } from 'react';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTable, useTables } from '../../hooks/useTables';
-import type { MonthRange } from '../../services/documents/documentSnapshot';
 import type { ExportFormat } from '../../services/exports/exportFormats';
-import {
-  getClientRangePresets,
-  listClientJobsInRange,
-  type RangePreset,
-} from '../../services/exports/exportSelection';
+import { getClientRangePresets, type RangePreset } from '../../services/exports/exportSelection';
+import { listClientJobsInRange } from '../../stores/selectors';
+import type { MonthRange } from '../../utils/monthRanges';
 import { groupByMonth } from '../../utils/sections';
 import { useClientExportAction } from './useClientExportAction';
 

@@ -1,8 +1,8 @@
 import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import type { MonthRange } from '../../services/documents/documentSnapshot';
 import type { ExportFormat } from '../../services/exports/exportFormats';
 import { readClientSnapshot } from '../../services/exports/exportSelection';
+import type { MonthRange } from '../../utils/monthRanges';
 import { useProGuard } from '../pro/useProGuard';
 import { useDocumentShare } from './useDocumentShare';
 

@@ -1,14 +1,16 @@
 import type { TFunction } from 'i18next';
 import type { Formatters } from '../../i18n/formatters';
-import type { MonthRange } from '../../services/documents/documentSnapshot';
+import { getYearOfMonth } from '../../utils/calendar';
+import type { MonthRange } from '../../utils/monthRanges';
 
 /** "January 2027", "Oct – Dec 2026" or "Dec 2026 – Jan 2027" */
 function describeShortPeriod({ fromMonth, toMonth }: MonthRange, formatters: Formatters): string {
   if (fromMonth === toMonth) return formatters.formatMonth(toMonth);
-  const [fromYear, toYear] = [fromMonth.slice(0, 4), toMonth.slice(0, 4)];
-  const start =
-    formatters.formatShortMonth(fromMonth) + (fromYear === toYear ? '' : ` ${fromYear}`);
-  return `${start} – ${formatters.formatShortMonth(toMonth)} ${toYear}`;
+  const isSameYear = getYearOfMonth(fromMonth) === getYearOfMonth(toMonth);
+  const start = isSameYear
+    ? formatters.formatShortMonth(fromMonth)
+    : formatters.formatShortMonthAndYear(fromMonth);
+  return `${start} – ${formatters.formatShortMonthAndYear(toMonth)}`;
 }
 
 /** "January 2027 · 2 jobs". A line break never separates the count from its noun. */

@@ -16,7 +16,6 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { useTable } from '../../hooks/useTables';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useValidationMessage } from '../../hooks/useValidationMessage';
-import type { MonthRange } from '../../services/documents/documentSnapshot';
 import {
   addJobs,
   changeClient,
@@ -26,6 +25,7 @@ import {
 } from '../../services/summaries/jobSelection';
 import { saveSummary } from '../../services/summaries/summaryLifecycle';
 import type { LocalJob } from '../../stores/recordStore';
+import type { MonthRange } from '../../utils/monthRanges';
 import { useBillingConflicts } from './useBillingConflicts';
 
 export type SummaryFormController = ReturnType<typeof useSummaryForm>;

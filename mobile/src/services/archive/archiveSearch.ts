@@ -1,7 +1,7 @@
 import type { LocalJob, Tables } from '../../stores/recordStore';
+import { isMonthInRange } from '../../utils/monthRanges';
 import { filterByQuery, getSearchableName } from '../../utils/search';
 import { buildJobSearchIndex, searchJobs, type JobSearchIndex } from '../jobs/jobSearch';
-import { isMonthInRange } from '../summaries/monthRanges';
 import { listSummaryOverviews, type WorkOverview } from '../summaries/summaryOverviews';
 
 interface ArchiveIndex {

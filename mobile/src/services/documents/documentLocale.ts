@@ -4,8 +4,8 @@ import type { TFunction } from 'i18next';
 import { i18n } from '../../i18n';
 import { createFormatters, type Formatters } from '../../i18n/formatters';
 import type { Language } from '../../i18n/languages';
+import type { MonthRange } from '../../utils/monthRanges';
 import type { DocumentJob } from './documentContent';
-import type { MonthRange } from './documentSnapshot';
 
 /** Two decimals of cents, times a markup in hundredths of a percent. */
 const MAX_UNIT_PRICE_DECIMAL_COUNT = 6;

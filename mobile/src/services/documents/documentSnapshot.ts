@@ -1,12 +1,10 @@
-import type { BillingDetails, Currency, Summary } from '@mastrino/core';
+import type { BillingDetails, Currency } from '@mastrino/core';
 import type { LocalDatabase } from '../../repositories/LocalDatabase';
 import type { Transaction } from '../../repositories/Transaction';
 import { getSettings } from '../../stores/selectors';
 import { compareStrings } from '../../utils/collections';
+import type { MonthRange } from '../../utils/monthRanges';
 import { loadJobDetails, type JobDetails } from '../jobs/jobDetails';
-
-/** Both ends are included. */
-export type MonthRange = Pick<Summary, 'fromMonth' | 'toMonth'>;
 
 /** Selects what one client's document covers. A `Summary` is one. */
 interface DocumentScope extends MonthRange {

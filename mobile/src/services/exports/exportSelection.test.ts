@@ -1,10 +1,7 @@
 import { buildClient, buildJob } from '@mastrino/core/testing';
+import { listClientJobsInRange } from '../../stores/selectors';
 import { openTestDatabase } from '../../testing/testDatabase';
-import {
-  getClientRangePresets,
-  listClientJobsInRange,
-  readMonthSnapshots,
-} from './exportSelection';
+import { getClientRangePresets, readMonthSnapshots } from './exportSelection';
 
 const RECORDS = {
   client: [

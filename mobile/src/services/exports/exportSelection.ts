@@ -1,20 +1,13 @@
 // Which jobs the monthly export and the client export cover: all of them, whatever their status.
 import type { LocalDatabase } from '../../repositories/LocalDatabase';
 import type { LocalJob, Table } from '../../stores/recordStore';
-import {
-  compareJobsNewestFirst,
-  groupJobsByClient,
-  groupJobsByMonth,
-} from '../../stores/selectors';
-import { getCurrentMonth } from '../../utils/calendar';
+import { groupJobsByClient, groupJobsByMonth, listClientJobsInRange } from '../../stores/selectors';
+import { getCurrentMonth, getYearOfMonth } from '../../utils/calendar';
 import { compareStrings, groupByKey } from '../../utils/collections';
+import type { MonthRange } from '../../utils/monthRanges';
 import { compareByName } from '../../utils/search';
 import { UserError } from '../../utils/UserError';
-import {
-  loadDocumentSnapshot,
-  type DocumentSnapshot,
-  type MonthRange,
-} from '../documents/documentSnapshot';
+import { loadDocumentSnapshot, type DocumentSnapshot } from '../documents/documentSnapshot';
 
 interface ClientJobs {
   id: string;
@@ -55,22 +48,11 @@ export function readMonthSnapshots(
   });
 }
 
-/** Newest first. */
-export function listClientJobsInRange(
-  jobTable: Table<'job'>,
-  clientId: string,
-  { fromMonth, toMonth }: MonthRange,
-): LocalJob[] {
-  return (groupJobsByClient(jobTable).get(clientId) ?? [])
-    .filter((job) => job.month >= fromMonth && job.month <= toMonth)
-    .sort(compareJobsNewestFirst);
-}
-
 /** The month and the year of the client's latest job, and the span of all the client's jobs. */
 export function getClientRangePresets(jobTable: Table<'job'>, clientId: string) {
   const months = (groupJobsByClient(jobTable).get(clientId) ?? []).map((job) => job.month).sort();
   const toMonth = months.at(-1) ?? getCurrentMonth();
-  const year = toMonth.slice(0, 4);
+  const year = getYearOfMonth(toMonth);
   return {
     month: { fromMonth: toMonth, toMonth },
     year: { fromMonth: `${year}-01`, toMonth: `${year}-12` },

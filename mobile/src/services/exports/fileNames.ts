@@ -1,4 +1,4 @@
-import type { MonthRange } from '../documents/documentSnapshot';
+import type { MonthRange } from '../../utils/monthRanges';
 
 /** Keeps an extracted path within Windows's 260 characters, and a name within 255 bytes. */
 const MAX_SEGMENT_BYTES = 48;

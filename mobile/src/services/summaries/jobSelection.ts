@@ -1,11 +1,13 @@
 // The rules for choosing a summary's jobs.
 import { union } from 'es-toolkit/array';
 import type { LocalJob, Table } from '../../stores/recordStore';
-import { compareJobsNewestFirst, groupJobsByClient } from '../../stores/selectors';
-import type { MonthRange } from '../documents/documentSnapshot';
-import { listClientJobsInRange } from '../exports/exportSelection';
+import {
+  compareJobsNewestFirst,
+  groupJobsByClient,
+  listClientJobsInRange,
+} from '../../stores/selectors';
+import { extendRangeToJobs, isMonthInRange, type MonthRange } from '../../utils/monthRanges';
 import type { BillingConflict } from './billingConflicts';
-import { extendRangeToJobs, isMonthInRange } from './monthRanges';
 import type { SummaryFields } from './summaryLifecycle';
 
 export const JOB_GROUP_NAMES = ['open', 'completed', 'sent'] as const;

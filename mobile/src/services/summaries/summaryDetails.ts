@@ -1,8 +1,8 @@
 import type { Summary } from '@mastrino/core';
 import type { LocalDatabase } from '../../repositories/LocalDatabase';
 import type { Transaction } from '../../repositories/Transaction';
+import { extendRangeToJobs } from '../../utils/monthRanges';
 import { loadDocumentSnapshot, type DocumentSnapshot } from '../documents/documentSnapshot';
-import { extendRangeToJobs } from './monthRanges';
 import { hasChangedSinceSent, matchesSentContent } from './sentContent';
 import { countMissingJobs } from './summaryJobs';
 

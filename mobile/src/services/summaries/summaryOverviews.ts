@@ -3,8 +3,7 @@ import { sumJobTotals, type Summary } from '@mastrino/core';
 import type { LocalJob, Tables } from '../../stores/recordStore';
 import { groupJobsByClient, listActiveRecords } from '../../stores/selectors';
 import { compareStrings } from '../../utils/collections';
-import type { MonthRange } from '../documents/documentSnapshot';
-import { extendRangeToJobs } from './monthRanges';
+import { extendRangeToJobs, type MonthRange } from '../../utils/monthRanges';
 import { hasChangedSinceSent, matchesSentTotal } from './sentContent';
 import { countMissingJobs, listSummaryJobs } from './summaryJobs';
 

@@ -1,4 +1,8 @@
-import type { MonthRange } from '../documents/documentSnapshot';
+/** Both ends are included. */
+export interface MonthRange {
+  fromMonth: string;
+  toMonth: string;
+}
 
 export function isMonthInRange(month: string, { fromMonth, toMonth }: MonthRange): boolean {
   return fromMonth <= month && month <= toMonth;
