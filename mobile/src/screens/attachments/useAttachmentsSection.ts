@@ -1,4 +1,3 @@
-import { router, type Href } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -7,39 +6,27 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { FileRejectedError } from '../../services/attachments/FileRejectedError';
 import { UserError } from '../../utils/UserError';
+import { useOpenEditorRoute } from '../jobEditor/editorRoutes';
 import type { EditorSectionProps } from '../jobEditor/sectionProps';
-import { editorStore } from './editorStore';
 import { useAttachmentList } from './useAttachmentList';
 
 type AttachmentSource = 'photo' | 'scan' | 'library' | 'file';
 
 export function useAttachmentsSection(editor: EditorSectionProps) {
-  const { form } = editor;
   const { t } = useTranslation();
   const { attachments } = useAccount();
   const { camera, filePicker } = useAdapters();
-  const list = useAttachmentList(form);
+  const list = useAttachmentList(editor.form);
+  const openEditorRoute = useOpenEditorRoute(editor);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const [rejections, setRejections] = useState<FileRejectedError[]>([]);
   const [progressMessage, setProgressMessage] = useState<string>();
 
   useEffect(() => attachments.suspendCleanup(), [attachments]);
-  useEffect(
-    () => () => {
-      if (editorStore.getState().editor?.form.control === form.control)
-        editorStore.setState({ editor: undefined });
-    },
-    [form.control],
-  );
-
-  function openRoute(href: Href) {
-    Keyboard.dismiss();
-    editorStore.setState({ editor });
-    router.navigate(href);
-  }
 
   async function openCamera(kind: 'photo' | 'scan') {
-    if (await camera.requestPermission()) openRoute({ pathname: '/camera', params: { kind } });
+    if (await camera.requestPermission())
+      openEditorRoute({ pathname: '/camera', params: { kind } });
     else setIsCameraDenied(true);
   }
 
@@ -85,6 +72,6 @@ export function useAttachmentsSection(editor: EditorSectionProps) {
     addFromSource: addition.run,
     openSettings: useAsyncAction(() => camera.openSettings()).run,
     openViewer: (attachmentId: string) =>
-      openRoute({ pathname: '/attachment-viewer', params: { attachmentId } }),
+      openEditorRoute({ pathname: '/attachment-viewer', params: { attachmentId } }),
   };
 }

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { FormScreen } from '../../components/FormScreen';
 import { TextField } from '../../components/TextField';
 import type { JobForm } from '../../forms/jobForm';
 import { useValidationMessage } from '../../hooks/useValidationMessage';
-import { voiceTargetStore } from '../../stores/voiceTargetStore';
+import { useParentEditor } from '../jobEditor/editorRoutes';
 import { NotFoundScreen } from '../root/NotFoundScreen';
 import { ChangeList } from './ChangeList';
 import { ExamplePhrases } from './ExamplePhrases';
@@ -14,7 +13,7 @@ import { useVoiceEntry } from './useVoiceEntry';
 import { VoiceFooter } from './VoiceFooter';
 
 export function VoiceScreen() {
-  const { form } = useStore(voiceTargetStore);
+  const form = useParentEditor()?.form;
   return form ? <VoiceEntry form={form} /> : <NotFoundScreen />;
 }
 
