@@ -9,7 +9,7 @@ import { getJobTitle } from '../i18n/getJobTitle';
 import type { LocalJob } from '../stores/recordStore';
 import { groupAttachmentsByJob } from '../stores/selectors';
 import { SPACING, useColors } from '../theme';
-import { Avatar } from './Avatar';
+import { DayAvatar } from './DayAvatar';
 import { ListRow } from './ListRow';
 import { Typography } from './Typography';
 
@@ -69,10 +69,6 @@ export const JobRow = memo(function JobRow({ job, showsClient }: JobRowProps) {
     />
   );
 });
-
-export function DayAvatar({ date }: { date: string }) {
-  return <Avatar tone="neutral" text={String(Number(date.slice(-2)))} />;
-}
 
 const styles = StyleSheet.create({
   subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },

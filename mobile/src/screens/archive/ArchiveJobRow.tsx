@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { DayAvatar } from '../../components/JobRow';
+import { DayAvatar } from '../../components/DayAvatar';
 import { ListRow } from '../../components/ListRow';
 import { Typography } from '../../components/Typography';
 import { useFormatters } from '../../hooks/useFormatters';

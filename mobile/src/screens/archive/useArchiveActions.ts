@@ -4,13 +4,13 @@ import { requestConfirmation } from '../../components/ConfirmationDialog';
 import { showToast } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useProGuard } from '../../hooks/useProGuard';
 import { prepareJobShare } from '../../services/archive/jobShare';
 import type { ExportFormat } from '../../services/exports/exportFormats';
 import { reopenJob } from '../../services/jobs/jobLifecycle';
 import { reopenSummary } from '../../services/summaries/summaryLifecycle';
 import type { LocalJob } from '../../stores/recordStore';
 import { useDocumentShare } from '../exports/useDocumentShare';
-import { useProGuard } from '../pro/useProGuard';
 import { useSummaryShare } from '../summaries/useSummaryShare';
 import { isSummaryItem, type ArchiveItem } from './useArchive';
 

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { BillingFields } from '../../components/BillingFields';
 import { FormTextField } from '../../components/FormTextField';
 import { SaveFormScreen } from '../../components/SaveFormScreen';
-import { BillingFields } from './BillingFields';
 import { useClientForm } from './useClientForm';
 
 export function ClientFormScreen() {

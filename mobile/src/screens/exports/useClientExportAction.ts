@@ -1,9 +1,9 @@
 import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useProGuard } from '../../hooks/useProGuard';
 import type { ExportFormat } from '../../services/exports/exportFormats';
 import { readClientSnapshot } from '../../services/exports/exportSelection';
 import type { MonthRange } from '../../utils/monthRanges';
-import { useProGuard } from '../pro/useProGuard';
 import { useDocumentShare } from './useDocumentShare';
 
 /** `startExport` covers all the client's jobs unless it is given a range. */

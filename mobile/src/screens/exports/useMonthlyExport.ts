@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useProGuard } from '../../hooks/useProGuard';
 import { useTable } from '../../hooks/useTables';
 import { listMonthClients, readMonthSnapshots } from '../../services/exports/exportSelection';
-import { useProGuard } from '../pro/useProGuard';
 import { useDocumentShare } from './useDocumentShare';
 
 export function useMonthlyExport(initialMonth: string) {

@@ -4,8 +4,8 @@ import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Pill } from '../../components/Pill';
+import { useProGuard } from '../../hooks/useProGuard';
 import { SPACING } from '../../theme';
-import { useProGuard } from '../pro/useProGuard';
 
 export function JobListActions({ month }: { month: string }) {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { calculateRoundDown } from '@mastrino/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DiscountNotice } from '../../components/DiscountNotice';
 import { FieldRow } from '../../components/FieldRow';
 import { FormNumberField } from '../../components/FormTextField';
 import { Pill, PillRow } from '../../components/Pill';
@@ -11,7 +12,6 @@ import { getParsedValue } from '../../forms/fields';
 import { parseDiscountValue, type JobForm } from '../../forms/jobForm';
 import { setFieldValue } from '../../forms/setFieldValue';
 import { useFormatters } from '../../hooks/useFormatters';
-import { DiscountNotice } from './DiscountNotice';
 import { useFormTotals } from './useFormTotals';
 
 const PERCENT_PRESETS = [5, 10, 15];

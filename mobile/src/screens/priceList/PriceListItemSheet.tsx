@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { FormTextField } from '../../components/FormTextField';
 import { IconAction } from '../../components/IconAction';
+import { CostAndMarkupFields, UnitField, UnitSuggestions } from '../../components/MaterialFields';
 import { Sheet } from '../../components/Sheet';
 import { TotalWithAction } from '../../components/TotalWithAction';
 import { useFormatters } from '../../hooks/useFormatters';
-import { CostAndMarkupFields, UnitField, UnitSuggestions } from './MaterialFields';
 import { usePriceListItemForm, type PriceListItemFormOptions } from './usePriceListItemForm';
 
 export function PriceListItemSheet(props: PriceListItemFormOptions) {

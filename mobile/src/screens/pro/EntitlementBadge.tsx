@@ -5,8 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Pill } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
+import { openPaywall } from '../../stores/paywallStore';
 import { COMPACT_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET, useColors } from '../../theme';
-import { openPaywall } from './paywallStore';
 import { useEntitlement } from './useEntitlement';
 
 /** A narrower header cannot hold one line of the trial's text beside the longest sync badge. */

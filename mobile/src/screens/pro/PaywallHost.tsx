@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { showToast } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
 import { i18n } from '../../i18n';
+import { closePaywall, usePaywallStore } from '../../stores/paywallStore';
 import { PaywallSheet } from './PaywallSheet';
-import { closePaywall, usePaywallStore } from './paywallStore';
 
 /** Follows a purchase, a restore and a pending payment that settles alike. */
 function handleUnlock(): void {

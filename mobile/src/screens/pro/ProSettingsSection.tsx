@@ -6,7 +6,7 @@ import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import { MenuRow } from '../../components/MenuRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { openPaywall } from './paywallStore';
+import { openPaywall } from '../../stores/paywallStore';
 import { useEntitlement } from './useEntitlement';
 import { useRestorePurchase } from './useRestorePurchase';
 

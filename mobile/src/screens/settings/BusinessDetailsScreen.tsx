@@ -1,10 +1,10 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { BillingFields } from '../../components/BillingFields';
 import { FormTextField } from '../../components/FormTextField';
 import { Notice } from '../../components/Notice';
 import { SaveFormScreen } from '../../components/SaveFormScreen';
 import { billingFormSchema, createBillingFormValues } from '../../forms/billingForm';
-import { BillingFields } from '../clients/BillingFields';
 import { useSettingsForm } from './useSettingsForm';
 
 export function BusinessDetailsScreen() {

@@ -5,11 +5,11 @@ import { showToast } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useProGuard } from '../../hooks/useProGuard';
 import { getJobTitle } from '../../i18n/getJobTitle';
 import type { ExportFormat } from '../../services/exports/exportFormats';
 import { completeSummaryShare, prepareSummaryShare } from '../../services/summaries/summaryShare';
 import { useDocumentShare } from '../exports/useDocumentShare';
-import { useProGuard } from '../pro/useProGuard';
 
 const MAX_NAMED_JOB_COUNT = 50;
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { DiscountNotice } from '../../components/DiscountNotice';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { getParsedValue } from '../../forms/fields';
 import { parseDiscountValue } from '../../forms/jobForm';
 import { useFormatters } from '../../hooks/useFormatters';
 import { isApplied, type DiscountChange } from '../../services/voice/voiceChange';
-import { DiscountNotice } from '../jobEditor/DiscountNotice';
 import { ChangeRow, type ChangeProps } from './ChangeRow';
 
 const DISCOUNT_TYPES = ['percent', 'fixed'] as const;

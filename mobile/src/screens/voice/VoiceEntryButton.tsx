@@ -2,8 +2,8 @@ import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../components/Pill';
 import type { JobForm } from '../../forms/jobForm';
+import { useProGuard } from '../../hooks/useProGuard';
 import { useOpenEditorRoute } from '../jobEditor/editorRoutes';
-import { useProGuard } from '../pro/useProGuard';
 
 export function VoiceEntryButton({ form }: { form: JobForm }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { difference } from 'es-toolkit/array';
 import { once } from 'es-toolkit/function';
 import type { Adapters } from '../../adapters';
 import type { LocalDatabase } from '../../repositories/LocalDatabase';
-import { sanitizeSegment } from '../exports/fileNames';
+import { sanitizeSegment } from '../../utils/fileNames';
 import { isFileNeeded } from './fileRetention';
 import { createFileName, getExtension } from './fileTypes';
 

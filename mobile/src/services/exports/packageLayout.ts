@@ -1,9 +1,10 @@
 import type { Attachment } from '@mastrino/core';
+import { createNameAllocator, sanitizeSegment } from '../../utils/fileNames';
+import type { MonthRange } from '../../utils/monthRanges';
 import { getExtension } from '../attachments/fileTypes';
 import type { DocumentLocale } from '../documents/documentLocale';
 import type { DocumentSnapshot } from '../documents/documentSnapshot';
 import type { JobDetails } from '../jobs/jobDetails';
-import { createNameAllocator, formatPeriodSegment, sanitizeSegment } from './fileNames';
 
 export const ATTACHMENTS_DIRECTORY = 'attachments/';
 
@@ -21,6 +22,11 @@ export interface ClientLayout {
   /** The name of the PDF and of the workbook, without the extension. */
   documentStem: string;
   attachments: PackagedAttachment[];
+}
+
+/** "2027-01" or "2026-11_2027-01", so that files sort by time. */
+function formatPeriodSegment({ fromMonth, toMonth }: MonthRange): string {
+  return fromMonth === toMonth ? fromMonth : `${fromMonth}_${toMonth}`;
 }
 
 function getClientSegment({ client }: DocumentSnapshot, { t }: DocumentLocale): string {

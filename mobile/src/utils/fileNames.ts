@@ -1,5 +1,3 @@
-import type { MonthRange } from '../../utils/monthRanges';
-
 /** Keeps an extracted path within Windows's 260 characters, and a name within 255 bytes. */
 const MAX_SEGMENT_BYTES = 48;
 
@@ -28,11 +26,6 @@ export function sanitizeSegment(text: string): string {
   return truncateToBytes(safeText, MAX_SEGMENT_BYTES)
     .replace(/[ .]+$/, '')
     .replace(WINDOWS_DEVICE_NAME, '$1_');
-}
-
-/** "2027-01" or "2026-11_2027-01", so that files sort by time. */
-export function formatPeriodSegment({ fromMonth, toMonth }: MonthRange): string {
-  return fromMonth === toMonth ? fromMonth : `${fromMonth}_${toMonth}`;
 }
 
 /** Allocates unique names in one directory. A name in use, in any letter case, gets " (2)", " (3)"…. */

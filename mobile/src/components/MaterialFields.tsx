@@ -1,12 +1,12 @@
 // The fields that a price list item and a job's material line share. They read the enclosing form.
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FieldRow } from '../../components/FieldRow';
-import { FormNumberField, FormTextField } from '../../components/FormTextField';
-import { Pill, PillRow } from '../../components/Pill';
-import type { PriceListItemFormValues } from '../../forms/priceListItemForm';
-import { setFieldValue } from '../../forms/setFieldValue';
-import { useFormatters } from '../../hooks/useFormatters';
+import type { PriceListItemFormValues } from '../forms/priceListItemForm';
+import { setFieldValue } from '../forms/setFieldValue';
+import { useFormatters } from '../hooks/useFormatters';
+import { FieldRow } from './FieldRow';
+import { FormNumberField, FormTextField } from './FormTextField';
+import { Pill, PillRow } from './Pill';
 
 export function UnitField() {
   const { t } = useTranslation();

@@ -6,9 +6,9 @@ import {
 } from '@mastrino/core';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '../../components/FormTextField';
-import { SectionHeader } from '../../components/SectionHeader';
-import type { BillingFormValues } from '../../forms/billingForm';
+import type { BillingFormValues } from '../forms/billingForm';
+import { FormTextField } from './FormTextField';
+import { SectionHeader } from './SectionHeader';
 
 const IDENTIFIER_PROPS = { autoCapitalize: 'characters', autoCorrect: false } as const;
 

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { useAccount } from '../../hooks/useAccount';
-import { openPaywall } from './paywallStore';
+import { openPaywall } from '../stores/paywallStore';
+import { useAccount } from './useAccount';
 
 /** The returned function runs `action` if the user is entitled, and otherwise after a purchase. */
 export function useProGuard(): (action: () => void) => void {

@@ -1,12 +1,12 @@
 import type { JobTotals } from '@mastrino/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Notice } from '../../components/Notice';
-import { parseDiscountValue, type DiscountValues } from '../../forms/jobForm';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useValidationMessage } from '../../hooks/useValidationMessage';
-import { describeDiscountPct } from '../../i18n/describeLines';
-import { SPACING, type Tone } from '../../theme';
+import { parseDiscountValue, type DiscountValues } from '../forms/jobForm';
+import { useFormatters } from '../hooks/useFormatters';
+import { useValidationMessage } from '../hooks/useValidationMessage';
+import { describeDiscountPct } from '../i18n/describeLines';
+import { SPACING, type Tone } from '../theme';
+import { Notice } from './Notice';
 
 /** Says in words what the discount does. It always has a text, so typing never moves the layout. */
 export function DiscountNotice({
