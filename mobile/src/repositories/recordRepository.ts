@@ -112,7 +112,12 @@ export function tombstoneRecord(
   if (record && !record.deleted) editRecord(transaction, entity, { ...record, deleted: true });
 }
 
-/** Recomputes the cached figures of every job that the transaction changed. Queues nothing. */
+/** Records that the file of `attachmentId` is on this device. */
+export function registerLocalFile(transaction: Transaction, attachmentId: string): void {
+  transaction.putRow('attachmentFile', attachmentId, { failedAttemptCount: 0 });
+}
+
+/** Recomputes the cached totals of every job that the transaction changed. Queues nothing. */
 export function refreshJobTotals(transaction: Transaction): void {
   const jobIds = union(transaction.listWrittenIds('job'), transaction.listWrittenIds('jobLines'));
   for (const jobId of jobIds) {

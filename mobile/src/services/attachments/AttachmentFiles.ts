@@ -3,6 +3,7 @@ import { difference } from 'es-toolkit/array';
 import { once } from 'es-toolkit/function';
 import type { Adapters } from '../../adapters';
 import type { LocalDatabase } from '../../repositories/LocalDatabase';
+import { registerLocalFile } from '../../repositories/recordRepository';
 import { sanitizeSegment } from '../../utils/fileNames';
 import { isFileNeeded } from './fileRetention';
 import { createFileName, getExtension } from './fileTypes';
@@ -121,8 +122,7 @@ export class AttachmentFiles {
       const rowIds = [...attachmentFile.keys()];
       const fileIds = [...this.storedPathsById.keys()].filter((id) => attachment.has(id));
       for (const id of difference(rowIds, fileIds)) transaction.deleteRow('attachmentFile', id);
-      for (const id of difference(fileIds, rowIds))
-        transaction.putRow('attachmentFile', id, { failedAttemptCount: 0 });
+      for (const id of difference(fileIds, rowIds)) registerLocalFile(transaction, id);
     });
   }
 }

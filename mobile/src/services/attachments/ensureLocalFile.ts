@@ -1,4 +1,5 @@
 import type { Attachment } from '@mastrino/core';
+import { registerLocalFile } from '../../repositories/recordRepository';
 import type { AttachmentContext } from './attachmentContext';
 import { FileUnavailableError } from './FileUnavailableError';
 import { diagnoseConnection, runTransfer } from './transfer';
@@ -27,9 +28,7 @@ function downloadFile(
       throw new Error(`Downloaded ${byteCount} bytes, but sizeBytes is ${sizeBytes}`);
 
     await files.storeFile(cachePath, attachment);
-    await database.runTransaction((transaction) =>
-      transaction.putRow('attachmentFile', id, { failedAttemptCount: 0 }),
-    );
+    await database.runTransaction((transaction) => registerLocalFile(transaction, id));
   });
 }
 

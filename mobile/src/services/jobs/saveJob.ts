@@ -1,7 +1,7 @@
 import type { RecordByEntity } from '@mastrino/core';
 import { differenceBy } from 'es-toolkit/array';
 import type { LocalDatabase } from '../../repositories/LocalDatabase';
-import { editRecord } from '../../repositories/recordRepository';
+import { editRecord, registerLocalFile } from '../../repositories/recordRepository';
 import type { Transaction } from '../../repositories/Transaction';
 import { groupAttachmentsByJob } from '../../stores/selectors';
 import { getMonthOfDate } from '../../utils/calendar';
@@ -118,7 +118,7 @@ export function saveJob(
     }
     for (const { id } of edited.attachments) {
       if (transaction.initialTables.attachment.has(id)) continue;
-      transaction.putRow('attachmentFile', id, { failedAttemptCount: 0 });
+      registerLocalFile(transaction, id);
     }
     transaction.deleteRow('jobDraft', jobId);
   });
