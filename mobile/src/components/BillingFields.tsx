@@ -18,8 +18,8 @@ export function BillingFields() {
   const { control } = useFormContext<BillingFormValues>();
   const vatNumber = parseVatNumber(useWatch({ control, name: 'vatNumber' }));
   const taxCode = parseTaxCode(useWatch({ control, name: 'taxCode' }));
-  const isVatNumberSuspect = vatNumber.ok && !hasValidVatCheckDigit(vatNumber.value);
-  const isTaxCodeSuspect = taxCode.ok && !hasValidTaxCodeCheckDigit(taxCode.value);
+  const hasInvalidVatCheckDigit = vatNumber.ok && !hasValidVatCheckDigit(vatNumber.value);
+  const hasInvalidTaxCodeCheckDigit = taxCode.ok && !hasValidTaxCodeCheckDigit(taxCode.value);
 
   return (
     <>
@@ -36,14 +36,14 @@ export function BillingFields() {
         control={control}
         name="vatNumber"
         label={t('clients.vatNumber')}
-        hint={isVatNumberSuspect ? t('clients.checkDigitHint') : undefined}
+        hint={hasInvalidVatCheckDigit ? t('clients.checkDigitHint') : undefined}
         inputMode="numeric"
       />
       <FormTextField
         control={control}
         name="taxCode"
         label={t('clients.taxCode')}
-        hint={isTaxCodeSuspect ? t('clients.checkDigitHint') : undefined}
+        hint={hasInvalidTaxCodeCheckDigit ? t('clients.checkDigitHint') : undefined}
         {...IDENTIFIER_PROPS}
       />
       <FormTextField

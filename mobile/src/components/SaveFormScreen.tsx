@@ -8,11 +8,15 @@ import type { ScreenProps } from './Screen';
 
 interface SaveFormScreenProps extends ScreenProps {
   hasUnsavedChanges: boolean;
-  submit: { isRunning: boolean; run: (onSaved: () => void) => void };
+  submission: { isRunning: boolean; run: (onSaved: () => void) => void };
 }
 
 /** A `FormScreen` that closes after Save, and asks before it is left with unsaved changes. */
-export function SaveFormScreen({ hasUnsavedChanges, submit, ...screenProps }: SaveFormScreenProps) {
+export function SaveFormScreen({
+  hasUnsavedChanges,
+  submission,
+  ...screenProps
+}: SaveFormScreenProps) {
   const { t } = useTranslation();
   const allowLeaving = useUnsavedChangesGuard(hasUnsavedChanges);
   const goBack = useGoBack();
@@ -29,8 +33,8 @@ export function SaveFormScreen({ hasUnsavedChanges, submit, ...screenProps }: Sa
         <ActionButton
           icon={Check}
           label={t('common.save')}
-          isLoading={submit.isRunning}
-          onPress={() => submit.run(leaveScreen)}
+          isLoading={submission.isRunning}
+          onPress={() => submission.run(leaveScreen)}
         />
       }
     />

@@ -9,7 +9,7 @@ import {
 import { mapValues } from 'es-toolkit/object';
 import { z } from 'zod';
 import {
-  allowEmpty,
+  allowEmptyText,
   createOptionalTextField,
   createParsedField,
   optionalShortTextField,
@@ -20,10 +20,10 @@ export const billingFormSchema = z.object({
   name: optionalShortTextField,
   address: createOptionalTextField(LIMITS.addressLength, 'addressTooLong'),
   phone: createOptionalTextField(LIMITS.phoneLength, 'phoneTooLong'),
-  vatNumber: createParsedField(allowEmpty(parseVatNumber, undefined)),
-  taxCode: createParsedField(allowEmpty(parseTaxCode, undefined)),
-  recipientCode: createParsedField(allowEmpty(parseRecipientCode, undefined)),
-  certifiedEmail: createParsedField(allowEmpty(parseEmail, undefined)),
+  vatNumber: createParsedField(allowEmptyText(parseVatNumber, undefined)),
+  taxCode: createParsedField(allowEmptyText(parseTaxCode, undefined)),
+  recipientCode: createParsedField(allowEmptyText(parseRecipientCode, undefined)),
+  certifiedEmail: createParsedField(allowEmptyText(parseEmail, undefined)),
 });
 
 export type BillingFormValues = z.input<typeof billingFormSchema>;

@@ -16,12 +16,12 @@ export function reportIssue(
   return z.NEVER;
 }
 
-/** Makes `parse` accept an empty field as `emptyValue`. */
-export function allowEmpty<Value, Empty>(
-  parse: Parser<Value>,
+/** Makes `parseText` accept an empty field as `emptyValue`. */
+export function allowEmptyText<Value, Empty>(
+  parseText: Parser<Value>,
   emptyValue: Empty,
 ): Parser<Value | Empty> {
-  return (text) => (text.trim() === '' ? { ok: true, value: emptyValue } : parse(text));
+  return (text) => (text.trim() === '' ? { ok: true, value: emptyValue } : parseText(text));
 }
 
 /** The value of text that may be half typed, for a live preview. */
@@ -29,9 +29,9 @@ export function getParsedValue<Value>(result: ParseResult<Value>): Value | undef
   return result.ok ? result.value : undefined;
 }
 
-export function createParsedField<Value>(parse: Parser<Value>) {
+export function createParsedField<Value>(parseText: Parser<Value>) {
   return z.string().transform((text, context) => {
-    const result = parse(text);
+    const result = parseText(text);
     return result.ok ? result.value : reportIssue(context, result.errorCode);
   });
 }

@@ -17,7 +17,7 @@ import type {
   MaterialLineContent,
 } from '../services/jobs/jobContent';
 import {
-  allowEmpty,
+  allowEmptyText,
   createParsedField,
   getParsedValue,
   optionalLongTextField,
@@ -54,7 +54,7 @@ export const jobFormSchema = z
       .transform((clientId, context) => clientId || reportIssue(context, 'clientRequired')),
     date: z.string(),
     title: shortTextField,
-    rate: createParsedField(allowEmpty(parseRate, undefined)),
+    rate: createParsedField(allowEmptyText(parseRate, undefined)),
     discount: discountField,
     description: optionalLongTextField,
     notes: optionalLongTextField,

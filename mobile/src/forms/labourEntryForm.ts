@@ -2,11 +2,11 @@ import { parseDuration, parseRate } from '@mastrino/core';
 import { z } from 'zod';
 import type { Formatters } from '../i18n/formatters';
 import type { LabourEntryContent } from '../services/jobs/jobContent';
-import { allowEmpty, createParsedField, optionalShortTextField } from './fields';
+import { allowEmptyText, createParsedField, optionalShortTextField } from './fields';
 
 export const labourEntryFormSchema = z.object({
   minutes: createParsedField(parseDuration),
-  rateCents: createParsedField(allowEmpty(parseRate, undefined)),
+  rateCents: createParsedField(allowEmptyText(parseRate, undefined)),
   note: optionalShortTextField,
 });
 

@@ -2,13 +2,13 @@ import { LIMITS, parseMarkupPct, parseMoney } from '@mastrino/core';
 import { z } from 'zod';
 import type { Formatters } from '../i18n/formatters';
 import type { PriceListItemFields } from '../services/priceList';
-import { allowEmpty, createParsedField, createTextField, nameField } from './fields';
+import { allowEmptyText, createParsedField, createTextField, nameField } from './fields';
 
 export const priceListItemFormSchema = z.object({
   name: nameField,
   unit: createTextField(LIMITS.unitLength, 'unitTooLong'),
   unitCostCents: createParsedField(parseMoney),
-  markupPct: createParsedField(allowEmpty(parseMarkupPct, 0)),
+  markupPct: createParsedField(allowEmptyText(parseMarkupPct, 0)),
 });
 
 export type PriceListItemFormValues = z.input<typeof priceListItemFormSchema>;

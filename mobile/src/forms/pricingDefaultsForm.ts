@@ -1,11 +1,11 @@
 import { parseMarkupPct, parseRate, type Settings } from '@mastrino/core';
 import { z } from 'zod';
 import type { Formatters } from '../i18n/formatters';
-import { allowEmpty, createParsedField } from './fields';
+import { allowEmptyText, createParsedField } from './fields';
 
 export const pricingDefaultsFormSchema = z.object({
-  defaultRateCents: createParsedField(allowEmpty(parseRate, 0)),
-  defaultMarkupPct: createParsedField(allowEmpty(parseMarkupPct, 0)),
+  defaultRateCents: createParsedField(allowEmptyText(parseRate, 0)),
+  defaultMarkupPct: createParsedField(allowEmptyText(parseMarkupPct, 0)),
 });
 
 export function createPricingDefaultsFormValues(

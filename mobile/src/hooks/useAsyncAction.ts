@@ -9,7 +9,7 @@ export function useAsyncAction<Args extends unknown[]>(
   const [isRunning, setIsRunning] = useState(false);
   const isRunningRef = useRef(false);
 
-  function run(...args: Args): void {
+  function runAction(...args: Args): void {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
@@ -21,5 +21,5 @@ export function useAsyncAction<Args extends unknown[]>(
       });
   }
 
-  return { run, isRunning };
+  return { run: runAction, isRunning };
 }

@@ -4,9 +4,9 @@ import type { Table, TableName, Tables } from '../stores/recordStore';
 import { getSettings, hasCompletedFirstSync } from '../stores/selectors';
 import { useAccount } from './useAccount';
 
-/** Re-renders when the result of `select` changes identity, so `select` must not build a new object. */
-export function useTables<Selection>(select: (tables: Tables) => Selection): Selection {
-  return useStore(useAccount().database.store, (state) => select(state.tables));
+/** Re-renders when the result of `selectValue` changes identity, so `selectValue` must not build a new object. */
+export function useTables<Selection>(selectValue: (tables: Tables) => Selection): Selection {
+  return useStore(useAccount().database.store, (state) => selectValue(state.tables));
 }
 
 export function useTable<T extends TableName>(tableName: T): Table<T> {

@@ -15,7 +15,7 @@ export function useUnsavedChangesGuard(
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
 
-  const confirmLeaving = useAsyncAction(async (leaveScreen: () => void) => {
+  const discardConfirmation = useAsyncAction(async (leaveScreen: () => void) => {
     if (!(await confirmDiscard())) return;
     await onDiscard?.();
     leaveScreen();
@@ -24,7 +24,7 @@ export function useUnsavedChangesGuard(
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     const leaveScreen = () => navigation.dispatch(data.action);
     if (isLeavingAllowed.current) leaveScreen();
-    else confirmLeaving.run(leaveScreen);
+    else discardConfirmation.run(leaveScreen);
   });
 
   return function allowLeaving() {

@@ -38,16 +38,16 @@ export class LocalDatabase {
     return this.rowStorage.listJobIdsWithLines();
   }
 
-  /** Runs `body` with exclusive access and then stores its writes. If `body` throws, nothing is stored. */
+  /** Runs `operation` with exclusive access and then stores its writes. If `operation` throws, nothing is stored. */
   async runTransaction<Result>(
-    body: (transaction: Transaction) => Result | Promise<Result>,
+    operation: (transaction: Transaction) => Result | Promise<Result>,
   ): Promise<Result> {
     await this.mutex.acquire();
     try {
       const transaction = new Transaction(this.getTables(), this.getNow(), (jobIds) =>
         this.loadJobLines(jobIds),
       );
-      const result = await body(transaction);
+      const result = await operation(transaction);
       await this.commitTransaction(transaction);
       return result;
     } finally {

@@ -24,7 +24,7 @@ export interface RowWrite extends StoredRow {
   groupId: string;
 }
 
-export interface ReadResult {
+interface ReadResult {
   rows: StoredRow[];
   /** The row keys of the rows that are not valid JSON. */
   unreadableKeys: string[];

@@ -2,7 +2,7 @@ import type { KeyValueStorage } from '../adapters/keyValueStorage';
 import { UserError } from '../utils/UserError';
 
 /** Must be safe to repeat, since an interrupted migration runs again at the next start. */
-export type Migration = (storage: KeyValueStorage) => Promise<void>;
+type Migration = (storage: KeyValueStorage) => Promise<void>;
 
 const FORMAT_VERSION_KEY = 'formatVersion';
 
@@ -23,8 +23,8 @@ export async function upgradeStorageFormat(
 
   let version = Number(versionText);
   if (!(version >= 1 && version <= currentVersion)) throw new UserError('errors.unknownDataFormat');
-  for (const migrate of migrations.slice(version - 1)) {
-    await migrate(storage);
+  for (const applyMigration of migrations.slice(version - 1)) {
+    await applyMigration(storage);
     version += 1;
     await writeVersion(version);
   }

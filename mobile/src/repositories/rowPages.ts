@@ -12,7 +12,7 @@ const ROWS_PER_PAGE: Partial<Record<TableName, number>> = {
 const DEFAULT_ROWS_PER_PAGE = 100;
 
 /** Each row's line, by the row's id. */
-export type Page = Map<string, string>;
+type Page = Map<string, string>;
 
 export function parsePage(text: string): Page {
   const lines = text.split('\n').filter((line) => line !== '');

@@ -17,7 +17,7 @@ export interface ListSection<Item> {
 const MIN_GROUPED_RECORD_COUNT = 25;
 
 /** `records` must be sorted by name. Names that don't start with a letter go under "#". */
-export function groupByInitial<Item extends { name: string }>(
+export function buildAlphabeticalSections<Item extends { name: string }>(
   records: readonly Item[],
 ): ListSection<Item>[] {
   if (records.length < MIN_GROUPED_RECORD_COUNT) return [{ id: 'all', items: records }];
@@ -29,7 +29,7 @@ export function groupByInitial<Item extends { name: string }>(
 }
 
 /** `jobs` must be sorted by date. */
-export function groupByMonth<Item extends LocalJob>(
+export function buildMonthSections<Item extends LocalJob>(
   jobs: readonly Item[],
   formatters: Formatters,
 ): ListSection<Item>[] {

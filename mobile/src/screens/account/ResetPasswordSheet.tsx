@@ -51,7 +51,7 @@ function RequestCodeStep({ email, onSent }: { email: string; onSent: (email: str
   return (
     <>
       <Typography color="onSurfaceVariant">{t('account.resetIntro')}</Typography>
-      <EmailField control={form.control} name="email" onSubmitEditing={submission.submit} />
+      <EmailField control={form.control} name="email" onSubmitEditing={submission.submitForm} />
       <SubmitButton label={t('account.sendCode')} submission={submission} />
     </>
   );
@@ -94,7 +94,7 @@ function NewPasswordStep({
         name="password"
         label={t('account.newPassword')}
         isNew
-        onSubmitEditing={submission.submit}
+        onSubmitEditing={submission.submitForm}
       />
       <SubmitButton label={t('account.changePassword')} submission={submission} />
       <ActionButton variant="text" label={t('account.requestAnotherCode')} onPress={onRestart} />

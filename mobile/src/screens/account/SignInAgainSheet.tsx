@@ -30,7 +30,11 @@ export function SignInAgainSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet title={t('account.signInAgain')} onClose={onClose}>
       <Typography color="onSurfaceVariant">{t('account.signInAgainIntro', { email })}</Typography>
-      <PasswordField control={form.control} name="password" onSubmitEditing={submission.submit} />
+      <PasswordField
+        control={form.control}
+        name="password"
+        onSubmitEditing={submission.submitForm}
+      />
       <SubmitButton label={t('account.signIn')} submission={submission} />
       <ActionButton
         variant="text"

@@ -68,7 +68,7 @@ export function SignInScreen() {
             control={form.control}
             name="password"
             isNew={isNewAccount}
-            onSubmitEditing={submission.submit}
+            onSubmitEditing={submission.submitForm}
           />
           <SubmitButton
             label={t(isNewAccount ? 'account.create' : 'account.signIn')}

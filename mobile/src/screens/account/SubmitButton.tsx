@@ -18,7 +18,7 @@ export function SubmitButton({ submission, ...buttonProps }: SubmitButtonProps) 
       )}
       <ActionButton
         isLoading={submission.isSubmitting}
-        onPress={submission.submit}
+        onPress={submission.submitForm}
         style={styles.button}
         {...buttonProps}
       />

@@ -13,7 +13,7 @@ export function useAccountForm<Values extends FieldValues>(
 ) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const [failureMessage, setFailureMessage] = useState<string>();
-  const submit = useAsyncAction(
+  const request = useAsyncAction(
     () => {
       setFailureMessage(undefined);
       return form.handleSubmit((values) => onSubmit(values))();
@@ -29,8 +29,8 @@ export function useAccountForm<Values extends FieldValues>(
   return {
     form,
     submission: {
-      submit: () => submit.run(),
-      isSubmitting: submit.isRunning,
+      submitForm: () => request.run(),
+      isSubmitting: request.isRunning,
       failureMessage,
       clearErrors,
     },

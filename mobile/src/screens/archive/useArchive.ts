@@ -10,7 +10,7 @@ import {
 import type { WorkOverview } from '../../services/summaries/summaryOverviews';
 import type { LocalJob } from '../../stores/recordStore';
 import { groupByKey } from '../../utils/collections';
-import { groupByMonth, type ListSection } from '../../utils/sections';
+import { buildMonthSections, type ListSection } from '../../utils/sections';
 
 export type ArchiveItem = WorkOverview | LocalJob;
 
@@ -33,7 +33,7 @@ export function useArchive() {
   const results = useMemo(() => searchArchive(index, filter), [index, filter]);
 
   const sections = useMemo((): ListSection<ArchiveItem>[] => {
-    if (tab === 'jobs') return groupByMonth(results.jobs, formatters);
+    if (tab === 'jobs') return buildMonthSections(results.jobs, formatters);
     return Array.from(
       groupByKey(results.summaries, ({ period }) => period.toMonth),
       ([month, items]) => ({

@@ -9,13 +9,13 @@ import { useClientForm } from './useClientForm';
 export function ClientFormScreen() {
   const { t } = useTranslation();
   const { clientId } = useLocalSearchParams<{ clientId?: string }>();
-  const { form, nameHint, submit } = useClientForm({ clientId });
+  const { form, nameHint, submission } = useClientForm({ clientId });
 
   return (
     <SaveFormScreen
       title={t(clientId ? 'clients.edit' : 'clients.new')}
       hasUnsavedChanges={form.formState.isDirty}
-      submit={submit}
+      submission={submission}
     >
       <FormProvider {...form}>
         <FormTextField

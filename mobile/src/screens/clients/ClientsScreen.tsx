@@ -12,14 +12,17 @@ import { Typography } from '../../components/Typography';
 import { useTables } from '../../hooks/useTables';
 import { searchClients } from '../../services/clients';
 import { groupJobsByClient, listClientsByName } from '../../stores/selectors';
-import { groupByInitial } from '../../utils/sections';
+import { buildAlphabeticalSections } from '../../utils/sections';
 
 export function ClientsScreen() {
   const { t } = useTranslation();
   const clients = useTables((tables) => listClientsByName(tables.client));
   const jobsByClientId = useTables((tables) => groupJobsByClient(tables.job));
   const [query, setQuery] = useState('');
-  const sections = useMemo(() => groupByInitial(searchClients(clients, query)), [clients, query]);
+  const sections = useMemo(
+    () => buildAlphabeticalSections(searchClients(clients, query)),
+    [clients, query],
+  );
 
   return (
     <Screen title={t('clients.title')}>

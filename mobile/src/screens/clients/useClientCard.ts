@@ -8,7 +8,7 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { useTable, useTables } from '../../hooks/useTables';
 import { assertClientHasNoJobs, deleteClient } from '../../services/clients';
 import { compareJobsNewestFirst, groupJobsByClient } from '../../stores/selectors';
-import { groupByMonth } from '../../utils/sections';
+import { buildMonthSections } from '../../utils/sections';
 
 export function useClientCard(clientId: string) {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function useClientCard(clientId: string) {
     () => [...(groupJobsByClient(jobTable).get(clientId) ?? [])].sort(compareJobsNewestFirst),
     [jobTable, clientId],
   );
-  const sections = useMemo(() => groupByMonth(jobs, formatters), [jobs, formatters]);
+  const sections = useMemo(() => buildMonthSections(jobs, formatters), [jobs, formatters]);
 
   const deletion = useAsyncAction(async () => {
     assertClientHasNoJobs(database, clientId);

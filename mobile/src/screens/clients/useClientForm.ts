@@ -35,12 +35,12 @@ export function useClientForm({ initialName, ...options }: ClientFormOptions) {
     (client) => client.id !== clientId && getSearchableName(client) === name,
   );
 
-  const submit = useAsyncAction((onSaved: (clientId: string) => void) =>
+  const submission = useAsyncAction((onSaved: (clientId: string) => void) =>
     form.handleSubmit(async (fields) => {
       await saveClient(database, clientId, { baseline, edited: { ...baseline, ...fields } });
       onSaved(clientId);
     })(),
   );
 
-  return { form, nameHint: isNameInUse ? t('clients.nameInUse') : undefined, submit };
+  return { form, nameHint: isNameInUse ? t('clients.nameInUse') : undefined, submission };
 }

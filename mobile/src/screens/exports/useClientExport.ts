@@ -5,7 +5,7 @@ import type { ExportFormat } from '../../services/exports/exportFormats';
 import { getClientRangePresets, type RangePreset } from '../../services/exports/exportSelection';
 import { listClientJobsInRange } from '../../stores/selectors';
 import type { MonthRange } from '../../utils/monthRanges';
-import { groupByMonth } from '../../utils/sections';
+import { buildMonthSections } from '../../utils/sections';
 import { useClientExportAction } from './useClientExportAction';
 
 export function useClientExport(clientId: string) {
@@ -23,7 +23,7 @@ export function useClientExport(clientId: string) {
     () => listClientJobsInRange(jobTable, clientId, range),
     [jobTable, clientId, range],
   );
-  const sections = useMemo(() => groupByMonth(jobs, formatters), [jobs, formatters]);
+  const sections = useMemo(() => buildMonthSections(jobs, formatters), [jobs, formatters]);
 
   return {
     client,

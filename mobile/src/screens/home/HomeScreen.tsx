@@ -11,9 +11,9 @@ import { RestoreProgress } from '../cloud/RestoreProgress';
 import { SyncBadge } from '../cloud/SyncBadge';
 import { EntitlementBadge } from '../pro/EntitlementBadge';
 import { HomeNotices } from './HomeNotices';
-import { HubButtons } from './HubButtons';
 import { JobListActions } from './JobListActions';
 import { MonthCard } from './MonthCard';
+import { NavigationButtons } from './NavigationButtons';
 import { useHomeMonth } from './useHomeMonth';
 
 export function HomeScreen() {
@@ -42,7 +42,7 @@ export function HomeScreen() {
             <RestoreProgress />
             <HomeNotices />
             <MonthCard month={month} jobs={jobs} />
-            <HubButtons />
+            <NavigationButtons />
             <JobListActions month={month} />
           </>
         }

@@ -8,7 +8,7 @@ import { SearchableList } from '../../components/SearchableList';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTable } from '../../hooks/useTables';
 import { buildJobSearchIndex, searchJobs } from '../../services/jobs/jobSearch';
-import { groupByMonth } from '../../utils/sections';
+import { buildMonthSections } from '../../utils/sections';
 
 export function JobSearchScreen() {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function JobSearchScreen() {
     [jobTable, clientTable],
   );
   const sections = useMemo(
-    () => groupByMonth(searchJobs(searchIndex, query), formatters),
+    () => buildMonthSections(searchJobs(searchIndex, query), formatters),
     [searchIndex, query, formatters],
   );
 

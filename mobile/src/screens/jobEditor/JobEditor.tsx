@@ -18,12 +18,12 @@ import { LabourSection } from './LabourSection';
 import { MaterialsSection } from './MaterialsSection';
 import { TitleAndRateFields } from './TitleAndRateFields';
 import { TotalsBreakdown } from './TotalsBreakdown';
-import type { EditorSeed } from './useEditorSeed';
+import type { InitialEditorState } from './useInitialEditorState';
 import { useJobEditor } from './useJobEditor';
 
-export function JobEditor({ seed }: { seed: EditorSeed }) {
+export function JobEditor({ initialState }: { initialState: InitialEditorState }) {
   const { t } = useTranslation();
-  const editor = useJobEditor(seed);
+  const editor = useJobEditor(initialState);
   const { form, status } = editor;
   const isReadOnly = status === 'archived';
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -54,7 +54,9 @@ export function JobEditor({ seed }: { seed: EditorSeed }) {
         </TotalsBreakdown>
       }
     >
-      {seed.isRestoredDraft && <Notice tone="warning" message={t('jobEditor.draftRestored')} />}
+      {initialState.isRestoredDraft && (
+        <Notice tone="warning" message={t('jobEditor.draftRestored')} />
+      )}
       {isReadOnly && <Notice icon={Archive} message={t('jobEditor.archivedNotice')} />}
       {status === 'completed' && (
         <Notice
@@ -68,7 +70,7 @@ export function JobEditor({ seed }: { seed: EditorSeed }) {
       <LabourSection
         form={form}
         isReadOnly={isReadOnly}
-        storedEntries={seed.baseline?.labourEntries}
+        storedEntries={initialState.baseline?.labourEntries}
       />
       <MaterialsSection form={form} isReadOnly={isReadOnly} />
       {!isReadOnly && <DiscountSection form={form} />}

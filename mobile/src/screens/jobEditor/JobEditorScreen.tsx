@@ -7,14 +7,14 @@ import { Screen } from '../../components/Screen';
 import { describeError } from '../../i18n/describeError';
 import type { JobEditRequest } from '../../services/jobs/startJobEdit';
 import { JobEditor } from './JobEditor';
-import { useEditorSeed } from './useEditorSeed';
+import { useInitialEditorState } from './useInitialEditorState';
 
 export function JobEditorScreen() {
   const { t } = useTranslation();
   const request = useLocalSearchParams<JobEditRequest>();
-  const { seed, error } = useEditorSeed(request);
+  const { initialState, error } = useInitialEditorState(request);
 
-  if (seed) return <JobEditor seed={seed} />;
+  if (initialState) return <JobEditor initialState={initialState} />;
   return (
     <Screen title={t('common.untitledJob')}>
       {error ? (

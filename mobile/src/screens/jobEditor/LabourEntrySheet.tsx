@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FieldRow } from '../../components/FieldRow';
 import { FormNumberField, FormTextField } from '../../components/FormTextField';
 import { Pill, PillRow } from '../../components/Pill';
-import { allowEmpty, getParsedValue } from '../../forms/fields';
+import { allowEmptyText, getParsedValue } from '../../forms/fields';
 import { createLabourEntryFormValues, labourEntryFormSchema } from '../../forms/labourEntryForm';
 import { setFieldValue } from '../../forms/setFieldValue';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -43,8 +43,8 @@ export function LabourEntrySheet({
   const { control } = form;
   const [durationText, rateText] = useWatch({ control, name: ['minutes', 'rateCents'] });
   const minutes = getParsedValue(parseDuration(durationText));
-  const rateCents = getParsedValue(allowEmpty(parseRate, jobRateCents)(rateText));
-  const durationEcho =
+  const rateCents = getParsedValue(allowEmptyText(parseRate, jobRateCents)(rateText));
+  const parsedDurationHint =
     minutes && formatDuration(minutes) !== durationText ? `= ${formatDuration(minutes)}` : '';
 
   function setMinutes(value: number) {
@@ -75,7 +75,7 @@ export function LabourEntrySheet({
             name="minutes"
             label={t('jobEditor.duration')}
             placeholder={t('jobEditor.durationPlaceholder')}
-            suffix={durationEcho}
+            suffix={parsedDurationHint}
           />
         </Stepper>
       </FieldRow>

@@ -20,7 +20,7 @@ import { useMaterialLineForm } from './useMaterialLineForm';
 export function MaterialLineSheet(props: LineSheetProps<MaterialLineContent>) {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { form, suggestions, listedItem, pricedLine, ...sheet } = useMaterialLineForm(props);
+  const { form, suggestions, matchingItem, pricedLine, ...sheet } = useMaterialLineForm(props);
 
   return (
     <LineSheetFrame
@@ -50,8 +50,8 @@ export function MaterialLineSheet(props: LineSheetProps<MaterialLineContent>) {
               key={item.id}
               label={item.name}
               detail={describePricePerUnit(item.unitCostCents, item.unit, formatters)}
-              icon={item === listedItem ? Check : undefined}
-              isSelected={item === listedItem}
+              icon={item === matchingItem ? Check : undefined}
+              isSelected={item === matchingItem}
               onPress={() => sheet.prefillFromItem(item)}
             />
           ))}
@@ -68,7 +68,7 @@ export function MaterialLineSheet(props: LineSheetProps<MaterialLineContent>) {
         <UnitSuggestions />
         <CostAndMarkupFields />
         <SwitchRow
-          label={t(listedItem ? 'jobEditor.updatePriceList' : 'jobEditor.saveToPriceList')}
+          label={t(matchingItem ? 'jobEditor.updatePriceList' : 'jobEditor.saveToPriceList')}
           value={sheet.shouldSaveToPriceList}
           onChange={(value) => setFieldValue(form, 'shouldSaveToPriceList', value)}
         />

@@ -13,7 +13,7 @@ interface NewClientSheetProps {
 
 export function NewClientSheet({ initialName, onCreated, onClose }: NewClientSheetProps) {
   const { t } = useTranslation();
-  const { form, nameHint, submit } = useClientForm({ initialName });
+  const { form, nameHint, submission } = useClientForm({ initialName });
 
   function handleSaved(clientId: string) {
     onCreated(clientId);
@@ -40,8 +40,8 @@ export function NewClientSheet({ initialName, onCreated, onClose }: NewClientShe
       <ActionButton
         icon={Check}
         label={t('clients.add')}
-        isLoading={submit.isRunning}
-        onPress={() => submit.run(handleSaved)}
+        isLoading={submission.isRunning}
+        onPress={() => submission.run(handleSaved)}
       />
     </Sheet>
   );

@@ -6,7 +6,7 @@ import type { JobForm } from '../../forms/jobForm';
 import { useAccount } from '../../hooks/useAccount';
 import { useAdapters } from '../../hooks/useAdapters';
 import { deleteJobDraft, saveJobDraft } from '../../services/jobs/jobDrafts';
-import type { EditorSeed } from './useEditorSeed';
+import type { InitialEditorState } from './useInitialEditorState';
 
 const AUTOSAVE_DELAY_MS = 250;
 
@@ -14,7 +14,7 @@ const AUTOSAVE_DELAY_MS = 250;
  * Stores the form as a draft after each pause in typing and when the app leaves the foreground.
  * Call the returned function before deleting the draft, so that no delayed write brings it back.
  */
-export function useDraftAutosave(form: JobForm, seed: EditorSeed): () => void {
+export function useDraftAutosave(form: JobForm, initialState: InitialEditorState): () => void {
   const { database } = useAccount();
   const { foregroundMonitor } = useAdapters();
   const { getValues, subscribe } = form;
@@ -22,15 +22,15 @@ export function useDraftAutosave(form: JobForm, seed: EditorSeed): () => void {
   const writeDraft = useMemo(
     () =>
       debounce(() => {
-        const { jobId, baseline } = seed;
+        const { jobId, baseline } = initialState;
         const values = getValues();
-        const hasChanges = seed.isRestoredDraft || !isEqual(values, seed.values);
+        const hasChanges = initialState.isRestoredDraft || !isEqual(values, initialState.values);
         const write = hasChanges
           ? saveJobDraft(database, jobId, { baseline, values })
           : deleteJobDraft(database, jobId);
         write.catch(showErrorToast);
       }, AUTOSAVE_DELAY_MS),
-    [database, getValues, seed],
+    [database, getValues, initialState],
   );
 
   useEffect(

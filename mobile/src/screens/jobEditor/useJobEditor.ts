@@ -18,12 +18,12 @@ import { saveJob } from '../../services/jobs/saveJob';
 import { selectHomeMonth } from '../../stores/homeMonthStore';
 import { getMonthOfDate } from '../../utils/calendar';
 import { useDraftAutosave } from './useDraftAutosave';
-import type { EditorSeed } from './useEditorSeed';
+import type { InitialEditorState } from './useInitialEditorState';
 
 export type JobEditorController = ReturnType<typeof useJobEditor>;
 
-export function useJobEditor(seed: EditorSeed) {
-  const { jobId, baseline } = seed;
+export function useJobEditor(initialState: InitialEditorState) {
+  const { jobId, baseline } = initialState;
   const { t } = useTranslation();
   const { database } = useAccount();
   const { createId } = useAdapters();
@@ -31,18 +31,18 @@ export function useJobEditor(seed: EditorSeed) {
   const status = useTables((tables) => tables.job.get(jobId)?.status ?? 'open');
   const form = useForm({
     resolver: zodResolver(jobFormSchema),
-    defaultValues: seed.values,
+    defaultValues: initialState.values,
     mode: 'onBlur',
   });
-  const hasChanges = form.formState.isDirty || seed.isRestoredDraft;
+  const hasChanges = form.formState.isDirty || initialState.isRestoredDraft;
 
-  const flushDraft = useDraftAutosave(form, seed);
+  const flushDraft = useDraftAutosave(form, initialState);
   const allowLeaving = useUnsavedChangesGuard(hasChanges, () => {
     flushDraft();
     return deleteJobDraft(database, jobId);
   });
 
-  const submit = useAsyncAction((onSaved: () => void | Promise<void>) => {
+  const submission = useAsyncAction((onSaved: () => void | Promise<void>) => {
     // With no field focused, focusing the invalid one always scrolls it into view.
     Keyboard.dismiss();
     flushDraft();
@@ -74,7 +74,7 @@ export function useJobEditor(seed: EditorSeed) {
     });
   }
 
-  async function completeAndLeave() {
+  async function completeJobAndGoBack() {
     await completeJob(database, jobId);
     goBack();
   }
@@ -84,10 +84,10 @@ export function useJobEditor(seed: EditorSeed) {
     status,
     hasChanges,
     isNew: !baseline,
-    isSaving: submit.isRunning,
-    saveJob: () => submit.run(goBack),
-    completeJob: () => submit.run(completeAndLeave),
-    duplicateJob: () => (hasChanges ? submit.run(openDuplicate) : openDuplicate()),
+    isSaving: submission.isRunning,
+    saveJob: () => submission.run(goBack),
+    completeJob: () => submission.run(completeJobAndGoBack),
+    duplicateJob: () => (hasChanges ? submission.run(openDuplicate) : openDuplicate()),
     reopenJob: reopening.run,
     deleteJob: deletion.run,
   };

@@ -27,7 +27,7 @@ export function useLineList<Line extends { id: string }>(
     return lineCount <= maxLineCount;
   }
 
-  function closeSheetWith(changedLines: Line[]) {
+  function commitLines(changedLines: Line[]) {
     onChange(changedLines);
     setOpenLineId(undefined);
   }
@@ -36,8 +36,8 @@ export function useLineList<Line extends { id: string }>(
     ? {
         line: lines.find(({ id }) => id === openLineId),
         onConfirm: (fields) =>
-          closeSheetWith(upsertById(lines, { ...fields, id: openLineId } as Line)),
-        onRemove: () => closeSheetWith(lines.filter(({ id }) => id !== openLineId)),
+          commitLines(upsertById(lines, { ...fields, id: openLineId } as Line)),
+        onRemove: () => commitLines(lines.filter(({ id }) => id !== openLineId)),
         onClose: () => setOpenLineId(undefined),
       }
     : undefined;

@@ -39,7 +39,7 @@ export function useMaterialLineForm({ line, onConfirm }: LineSheetProps<Material
     () => searchPriceList(priceList, name).slice(0, SUGGESTION_COUNT),
     [priceList, name],
   );
-  const listedItem = useMemo(
+  const matchingItem = useMemo(
     () => findPriceListItem(priceList, { name, unit }),
     [priceList, name, unit],
   );
@@ -57,9 +57,9 @@ export function useMaterialLineForm({ line, onConfirm }: LineSheetProps<Material
     if (qty > 0) setFieldValue(form, 'qty', formatters.formatDecimal(Number(qty.toFixed(3))));
   }
 
-  const submit = useAsyncAction(() =>
+  const submission = useAsyncAction(() =>
     form.handleSubmit(async ({ shouldSaveToPriceList, qty, ...material }) => {
-      let priceListItemId = listedItem?.id;
+      let priceListItemId = matchingItem?.id;
       if (shouldSaveToPriceList) {
         priceListItemId ??= newItemId;
         await savePriceListItem(database, priceListItemId, { edited: material });
@@ -71,12 +71,12 @@ export function useMaterialLineForm({ line, onConfirm }: LineSheetProps<Material
   return {
     form,
     suggestions,
-    listedItem,
+    matchingItem,
     // The amount does not depend on the name, so it shows before one is typed.
     pricedLine: schema.safeParse({ ...values, name: '-' }).data,
     shouldSaveToPriceList: values.shouldSaveToPriceList,
     prefillFromItem,
     stepQuantity,
-    submitLine: submit.run,
+    submitLine: submission.run,
   };
 }

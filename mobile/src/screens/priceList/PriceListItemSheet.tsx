@@ -16,7 +16,7 @@ export function PriceListItemSheet(props: PriceListItemFormOptions) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { item, onClose } = props;
-  const { form, pricing, submit, deleteItem } = usePriceListItemForm(props);
+  const { form, pricing, submission, deleteItem } = usePriceListItemForm(props);
   return (
     <Sheet
       title={t(item ? 'priceList.edit' : 'priceList.new')}
@@ -47,8 +47,8 @@ export function PriceListItemSheet(props: PriceListItemFormOptions) {
         <ActionButton
           icon={Check}
           label={t('common.save')}
-          isLoading={submit.isRunning}
-          onPress={submit.run}
+          isLoading={submission.isRunning}
+          onPress={submission.run}
         />
       </TotalWithAction>
     </Sheet>

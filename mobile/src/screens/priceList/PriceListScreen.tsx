@@ -14,7 +14,7 @@ import { useTable } from '../../hooks/useTables';
 import { describePricePerUnit, describeUnitPricing } from '../../i18n/describeLines';
 import { searchPriceList } from '../../services/priceList';
 import { listPriceListItemsByName } from '../../stores/selectors';
-import { groupByInitial } from '../../utils/sections';
+import { buildAlphabeticalSections } from '../../utils/sections';
 import { PriceListItemSheet } from './PriceListItemSheet';
 
 export function PriceListScreen() {
@@ -26,7 +26,7 @@ export function PriceListScreen() {
   const sections = useMemo(
     () =>
       query.trim() === ''
-        ? groupByInitial(listPriceListItemsByName(priceList))
+        ? buildAlphabeticalSections(listPriceListItemsByName(priceList))
         : [{ id: 'results', items: searchPriceList(priceList, query) }],
     [priceList, query],
   );

@@ -39,7 +39,7 @@ export function usePriceListItemForm({ item, initialName, onClose }: PriceListIt
     ),
   });
 
-  const submit = useAsyncAction(() =>
+  const submission = useAsyncAction(() =>
     form.handleSubmit(async (fields) => {
       await savePriceListItem(database, itemId, {
         baseline: item,
@@ -59,7 +59,7 @@ export function usePriceListItemForm({ item, initialName, onClose }: PriceListIt
   return {
     form,
     pricing: pricingSchema.safeParse(form.watch()).data,
-    submit,
+    submission,
     deleteItem: deletion.run,
   };
 }

@@ -9,13 +9,13 @@ import { useSettingsForm } from './useSettingsForm';
 
 export function BusinessDetailsScreen() {
   const { t } = useTranslation();
-  const { form, submit } = useSettingsForm(billingFormSchema, createBillingFormValues);
+  const { form, submission } = useSettingsForm(billingFormSchema, createBillingFormValues);
 
   return (
     <SaveFormScreen
       title={t('settings.business')}
       hasUnsavedChanges={form.formState.isDirty}
-      submit={submit}
+      submission={submission}
     >
       <Notice message={t('settings.businessNotice')} />
       <FormProvider {...form}>

@@ -14,7 +14,7 @@ import { useSettingsForm } from './useSettingsForm';
 export function PricingDefaultsSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { form, submit } = useSettingsForm(pricingDefaultsFormSchema, (settings) =>
+  const { form, submission } = useSettingsForm(pricingDefaultsFormSchema, (settings) =>
     createPricingDefaultsFormValues(settings, formatters),
   );
   return (
@@ -39,8 +39,8 @@ export function PricingDefaultsSheet({ onClose }: { onClose: () => void }) {
       <ActionButton
         icon={Check}
         label={t('common.save')}
-        isLoading={submit.isRunning}
-        onPress={() => submit.run(onClose)}
+        isLoading={submission.isRunning}
+        onPress={() => submission.run(onClose)}
       />
     </Sheet>
   );

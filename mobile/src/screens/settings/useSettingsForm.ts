@@ -16,11 +16,11 @@ export function useSettingsForm<Values extends FieldValues>(
   const { database } = useAccount();
   const [baseline] = useState(useSettings());
   const form = useForm({ resolver: zodResolver(schema), defaultValues: createValues(baseline) });
-  const submit = useAsyncAction((onSaved: () => void) =>
+  const submission = useAsyncAction((onSaved: () => void) =>
     form.handleSubmit(async (fields) => {
       await saveSettings(database, { baseline, edited: { ...baseline, ...fields } });
       onSaved();
     })(),
   );
-  return { form, submit };
+  return { form, submission };
 }

@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { SectionedList } from '../../components/SectionedList';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { SummaryDetails } from '../../services/summaries/summaryDetails';
-import { groupByMonth } from '../../utils/sections';
+import { buildMonthSections } from '../../utils/sections';
 import { ExportNotices } from '../exports/ExportNotices';
 import { SummaryCard } from './SummaryCard';
 import { SummaryJobItem } from './SummaryJobItem';
@@ -23,7 +23,7 @@ export function SummaryJobList({ details }: { details: SummaryDetails }) {
   const conflicts = useBillingConflicts(summary.clientId, summary.id);
   const isSingleMonth = period.fromMonth === period.toMonth;
   const sections = useMemo(() => {
-    const months = groupByMonth(jobs, formatters);
+    const months = buildMonthSections(jobs, formatters);
     return isSingleMonth ? months.map(({ id, items }) => ({ id, items })) : months;
   }, [jobs, isSingleMonth, formatters]);
 

@@ -29,20 +29,10 @@ export function VoiceFooter({ voiceEntry }: { voiceEntry: VoiceEntryController }
       )}
       <View style={styles.row}>
         <View accessible style={styles.fill}>
-          <Typography
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            variant="bodySmall"
-            color="onSurfaceVariant"
-            isCompact
-          >
+          <Typography variant="bodySmall" color="onSurfaceVariant" isCompact>
             {t('voice.newTotal')}
           </Typography>
-          <Typography
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            variant="headlineSmall"
-            isCompact
-            testID="voice-total"
-          >
+          <Typography variant="headlineSmall" isCompact testID="voice-total">
             {formatMoney(totals.total)}
           </Typography>
         </View>

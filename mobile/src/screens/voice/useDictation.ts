@@ -7,7 +7,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 
 export type Dictation = ReturnType<typeof useDictation>;
 
-/** Appends what the microphone hears to `text`. `setText` must keep its identity. */
+/** Appends the transcript to `text`. `setText` must keep its identity. */
 export function useDictation(text: string, setText: (text: string) => void) {
   const { speechRecognizer, foregroundMonitor } = useAdapters();
   const { language } = useFormatters();
@@ -39,21 +39,21 @@ export function useDictation(text: string, setText: (text: string) => void) {
     };
   }, [listeningLocale, speechRecognizer, foregroundMonitor, setText]);
 
-  const start = useAsyncAction(async () => {
+  const accessRequest = useAsyncAction(async () => {
     setFailure(undefined);
     Keyboard.dismiss();
     const access = await speechRecognizer.requestAccess(language);
     if ('failure' in access) setFailure(access.failure);
     else setListeningLocale(access.locale);
   });
-  const settings = useAsyncAction(speechRecognizer.openSettings);
+  const settingsRequest = useAsyncAction(speechRecognizer.openSettings);
 
   return {
     isListening: listeningLocale !== undefined,
     failure,
-    startListening: start.run,
+    startListening: accessRequest.run,
     stopListening: () => sessionRef.current?.stop(),
-    openSettings: settings.run,
+    openSettings: settingsRequest.run,
     /** Typing ends the session, whose next result would overwrite the edit. */
     typeText: (typedText: string) => {
       setListeningLocale(undefined);

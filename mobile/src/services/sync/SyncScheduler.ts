@@ -58,7 +58,7 @@ export class SyncScheduler {
   /** Resolves after a run that started no earlier than this call. Never rejects: see `store`. */
   syncNow(): Promise<void> {
     this.isRunRequested = true;
-    if (!this.store.getState().isSyncing) this.activeRun = this.runWhileRequested();
+    if (!this.store.getState().isSyncing) this.activeRun = this.processSyncRequests();
     return Promise.resolve(this.activeRun);
   }
 
@@ -71,16 +71,16 @@ export class SyncScheduler {
     clearTimeout(this.retryTimer);
   }
 
-  private async runWhileRequested(): Promise<void> {
+  private async processSyncRequests(): Promise<void> {
     this.store.setState({ isSyncing: true });
     while (this.isRunRequested && !this.abortController.signal.aborted) {
       this.isRunRequested = false;
-      await this.runOnce();
+      await this.attemptSync();
     }
     this.store.setState({ isSyncing: false });
   }
 
-  private async runOnce(): Promise<void> {
+  private async attemptSync(): Promise<void> {
     clearTimeout(this.editTimer);
     clearTimeout(this.retryTimer);
     const hasStartedOffline = !this.store.getState().isConnected;

@@ -2,7 +2,7 @@ import type { Attachment, Entity } from '@mastrino/core';
 import type { PendingOp, Tables } from '../../stores/recordStore';
 import { memoizeByIdentity } from '../../utils/collections';
 
-export const MAX_UPLOAD_ATTEMPTS = 5;
+const MAX_UPLOAD_ATTEMPTS = 5;
 
 /** One change as a user counts it: a job with its lines is one, and so is an attachment with its file. */
 export interface PendingChange {

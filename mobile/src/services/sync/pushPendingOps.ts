@@ -14,7 +14,7 @@ import { runDuringRequest } from './runDuringRequest';
 import { readCheckpoint, updateCheckpoint, type SyncContext } from './syncContext';
 
 /** The 15 s timeout allows 480,000 bytes at 256 kbit/s; the rest is left for latency. */
-export const MAX_PUSH_BYTES = 400_000;
+const MAX_PUSH_BYTES = 400_000;
 
 const textEncoder = new TextEncoder();
 
@@ -24,7 +24,7 @@ function orderByJob(pendingOps: Iterable<PendingOp>): PendingOp[] {
 }
 
 /** Removes from `unsentOps` as many as fit in one request, and resolves with their records. */
-async function takeBatch(transaction: Transaction, unsentOps: PendingOp[]): Promise<SyncOp[]> {
+async function dequeueBatch(transaction: Transaction, unsentOps: PendingOp[]): Promise<SyncOp[]> {
   const candidates = unsentOps.slice(0, MAX_OPS_PER_PUSH);
   await loadOwningJobLines(transaction, candidates);
   const ops: SyncOp[] = [];
@@ -83,7 +83,7 @@ export async function pushPendingOps({ database, pushOps }: SyncContext): Promis
   const unsentOps = orderByJob(database.getTables().pendingOp.values());
   const readBatch = async () =>
     unsentOps.length > 0
-      ? database.runTransaction((transaction) => takeBatch(transaction, unsentOps))
+      ? database.runTransaction((transaction) => dequeueBatch(transaction, unsentOps))
       : undefined;
 
   let since = readCheckpoint(database).cursor;

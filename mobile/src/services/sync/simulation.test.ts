@@ -93,7 +93,7 @@ async function runSimulation(steps: Step[]) {
   for (const [serial, { deviceIndex, target, action }] of steps.entries()) {
     const connection = connections[deviceIndex];
     const { device } = connection;
-    for (const each of devices) each.now += target;
+    for (const simulatedDevice of devices) simulatedDevice.now += target;
 
     if (action === 'deliverMessages')
       for (let count = 0; count <= target; count++) await connection.deliverMessage();

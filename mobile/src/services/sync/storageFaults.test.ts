@@ -15,7 +15,7 @@ import {
 
 const FAULTS = ['fails', 'kills the app'] as const;
 
-interface Trial {
+interface Scenario {
   phone: SimulatedDevice;
   tablet: SimulatedDevice;
   /** Runs `operation` with the fault on the phone, and resolves with whether it reported success. */
@@ -24,10 +24,10 @@ interface Trial {
   convergeDevices(): Promise<SimulatedDevice>;
 }
 
-/** Repeats `runTrial` with the fault at the first write, then at the second, until none is left. */
+/** Repeats `runScenario` with the fault at the first write, then at the second, until none is left. */
 async function injectFaultAtEachWrite(
   fault: (typeof FAULTS)[number],
-  runTrial: (trial: Trial) => Promise<void>,
+  runScenario: (scenario: Scenario) => Promise<void>,
 ) {
   let faultyWriteNumber = 0;
   let writeCount = 0;
@@ -49,14 +49,14 @@ async function injectFaultAtEachWrite(
       return isSuccess === true;
     }
     const convergeDevices = () => expectConvergence(server, [phone, tablet]);
-    await runTrial({ phone, tablet, runWithFault, convergeDevices });
+    await runScenario({ phone, tablet, runWithFault, convergeDevices });
   } while (writeCount >= faultyWriteNumber);
   expect(writeCount).toBeGreaterThan(0);
 }
 
 describe.each(FAULTS)('when any one local write %s', (fault) => {
   describe('a save', () => {
-    async function saveWithFault({ phone, runWithFault }: Trial) {
+    async function saveWithFault({ phone, runWithFault }: Scenario) {
       await saveJobDraft(phone.database, 'job-1', { values: {} as JobFormValues });
       return runWithFault(() =>
         editJob(phone.database, 'job-1', { labourEntries: [{ id: 'labour-1', minutes: 60 }] }),
@@ -64,16 +64,16 @@ describe.each(FAULTS)('when any one local write %s', (fault) => {
     }
 
     it('reaches the other devices whole if it reported success, and otherwise not at all', () =>
-      injectFaultAtEachWrite(fault, async (trial) => {
-        const isSaved = await saveWithFault(trial);
-        const recordKeys = Object.keys((await trial.convergeDevices()).readRecords()).sort();
+      injectFaultAtEachWrite(fault, async (scenario) => {
+        const isSaved = await saveWithFault(scenario);
+        const recordKeys = Object.keys((await scenario.convergeDevices()).readRecords()).sort();
         expect(recordKeys).toEqual(isSaved ? ['job:job-1', 'labourEntry:labour-1'] : []);
       }));
 
     it('leaves either the job or its draft', () =>
-      injectFaultAtEachWrite(fault, async (trial) => {
-        await saveWithFault(trial);
-        const { job, jobDraft } = trial.phone.database.getTables();
+      injectFaultAtEachWrite(fault, async (scenario) => {
+        await saveWithFault(scenario);
+        const { job, jobDraft } = scenario.phone.database.getTables();
         expect(job.size + jobDraft.size).toBe(1);
       }));
   });
@@ -109,23 +109,23 @@ describe.each(FAULTS)('when any one local write %s', (fault) => {
   });
 
   describe('an archive of several batches', () => {
-    async function archiveWithFault({ phone, runWithFault }: Trial) {
+    async function archiveWithFault({ phone, runWithFault }: Scenario) {
       await enterRecords(phone.database, listChanges(buildSummaryRecords(500)));
       await phone.runSync();
       return runWithFault(() => sendSummary(phone.database));
     }
 
     it('archives the summary on the other devices only if it reported success', () =>
-      injectFaultAtEachWrite(fault, async (trial) => {
-        const isArchived = await archiveWithFault(trial);
-        const { database } = await trial.convergeDevices();
+      injectFaultAtEachWrite(fault, async (scenario) => {
+        const isArchived = await archiveWithFault(scenario);
+        const { database } = await scenario.convergeDevices();
         expect(getStoredSummary(database)?.status).toBe(isArchived ? 'archived' : 'open');
       }));
 
     it('archives every job, at the latest on the second try', () =>
-      injectFaultAtEachWrite(fault, async (trial) => {
-        if (!(await archiveWithFault(trial))) await sendSummary(trial.phone.database);
-        const { database } = await trial.convergeDevices();
+      injectFaultAtEachWrite(fault, async (scenario) => {
+        if (!(await archiveWithFault(scenario))) await sendSummary(scenario.phone.database);
+        const { database } = await scenario.convergeDevices();
         expect(listJobStatuses(database)).toEqual(Array(500).fill('archived'));
       }));
   });

@@ -6,7 +6,7 @@ import {
 } from '@mastrino/core';
 import { memoizeByIdentity } from '../../utils/collections';
 
-const LINK_WORDS = ['di', 'da', 'of'];
+const PREPOSITIONS = ['di', 'da', 'of'];
 /** Each singular ending with its plural endings, in Italian and English. */
 const PLURAL_ENDINGS = Object.entries({
   a: ['e', 'he'],
@@ -23,7 +23,7 @@ const SIZE_WORD = /\d|^.{1,2}$/;
 const getComparableParts = memoizeByIdentity((material: { name: string; unit: string }) => ({
   words: normalizeSearchText(material.name)
     .split(' ')
-    .filter((word) => !LINK_WORDS.includes(word)),
+    .filter((word) => !PREPOSITIONS.includes(word)),
   unit: normalizeUnit(material.unit),
 }));
 

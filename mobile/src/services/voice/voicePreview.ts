@@ -17,7 +17,7 @@ import {
 } from './voiceChange';
 import type { VoiceDraft } from './voiceDraft';
 
-export interface VoicePreview {
+interface VoicePreview {
   changes: VoiceChange[];
   /** The form after Apply. A field that no change touches keeps its identity. */
   values: VoiceFieldValues;

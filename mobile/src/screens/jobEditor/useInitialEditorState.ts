@@ -6,19 +6,19 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { JobDraft } from '../../services/jobs/jobDrafts';
 import { startJobEdit, type JobEditRequest } from '../../services/jobs/startJobEdit';
 
-export interface EditorSeed extends JobDraft {
+export interface InitialEditorState extends JobDraft {
   jobId: string;
   isRestoredDraft: boolean;
 }
 
 /** Loads what the editor starts from, once: a later sync never resets the form. */
-export function useEditorSeed(request: JobEditRequest) {
+export function useInitialEditorState(request: JobEditRequest) {
   const { database } = useAccount();
   const { createId } = useAdapters();
   const formatters = useFormatters();
-  const [result, setResult] = useState<{ seed?: EditorSeed; error?: unknown }>({});
+  const [result, setResult] = useState<{ initialState?: InitialEditorState; error?: unknown }>({});
 
-  const loadSeed = useEffectEvent(async (): Promise<EditorSeed> => {
+  const loadInitialState = useEffectEvent(async (): Promise<InitialEditorState> => {
     const { jobId } = request;
     const draft = database.getTables().jobDraft.get(jobId);
     if (draft) return { ...draft, jobId, isRestoredDraft: true };
@@ -32,8 +32,8 @@ export function useEditorSeed(request: JobEditRequest) {
   });
 
   useEffect(() => {
-    loadSeed().then(
-      (seed) => setResult({ seed }),
+    loadInitialState().then(
+      (initialState) => setResult({ initialState }),
       (error: unknown) => setResult({ error }),
     );
   }, []);

@@ -22,7 +22,7 @@ const DESTINATIONS = [
   { href: '/settings', icon: Settings, feature: 'settings' },
 ] as const;
 
-export const HubButtons = memo(function HubButtons() {
+export const NavigationButtons = memo(function NavigationButtons() {
   const { t } = useTranslation();
   const colors = useColors();
   const isLargeText = useIsLargeText();
