@@ -25,7 +25,7 @@ import {
   shortTextField,
 } from './fields';
 
-/** Each kind keeps its own text, so switching kind never reads 10 % as 10.00. */
+/** Each type keeps its own text, so switching `type` never reads 10 % as 10.00. */
 export interface DiscountValues {
   type: DiscountType;
   percent: string;

@@ -6,7 +6,7 @@ import { useAsyncAction } from './useAsyncAction';
 
 /**
  * Asks before the screen is left by any means while `hasUnsavedChanges`. Call the returned function
- * after saving, to leave without the question.
+ * after saving, to leave without a confirmation.
  */
 export function useUnsavedChangesGuard(
   hasUnsavedChanges: boolean,

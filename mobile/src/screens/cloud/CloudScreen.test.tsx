@@ -16,7 +16,7 @@ function expectText(text: string | RegExp) {
 }
 
 describe('Cloud', () => {
-  it('counts and names what is waiting', async () => {
+  it('lists the pending changes', async () => {
     await openCloudAfterEdit();
     expectText('Pending 1 change');
     expectText('Job · Bar Centrale');
@@ -80,7 +80,7 @@ describe('Cloud', () => {
     expectText('Synced');
   });
 
-  it('shows how far an interrupted first restore came', async () => {
+  it('shows the progress of an interrupted first sync', async () => {
     const firstPage = {
       changes: [{ entity: 'job', record: buildJob() }],
       cursor: 1,

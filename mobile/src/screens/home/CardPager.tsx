@@ -16,7 +16,7 @@ export function CardPager({ firstPage, renderSecondPage, pageLabels }: CardPager
   const scrollViewRef = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const [pageIndex, setPageIndex] = useState(0);
-  // The second page is not drawn until it is first scrolled to, which keeps it out of the app's start.
+  // Rendering the second page only after the first scroll shortens the app's start.
   const [hasScrolled, setHasScrolled] = useState(false);
   const otherPageIndex = pageIndex === 0 ? 1 : 0;
 

@@ -12,7 +12,7 @@ export function HomeNotices() {
     useAccount().database.store,
     (state) => state.unreadableKeys.length,
   );
-  // The draft of an editor that is open above Home was not left behind.
+  // A draft needs no notice while its editor is open above Home.
   const isFocused = useIsFocused();
   return (
     <>

@@ -12,7 +12,7 @@ const RECORDS = {
 };
 
 describe('Home', () => {
-  it('invites the first job in an empty month', async () => {
+  it('shows the empty state in a month without jobs', async () => {
     await renderApp();
     expect(screen.getByText('No jobs this month — add your first job')).toBeOnTheScreen();
   });
@@ -59,7 +59,7 @@ describe('Home', () => {
     expect(screen.getByTestId('month-total')).toBeOnTheScreen();
   });
 
-  it('gives way to the recovery screen after a rendering error', async () => {
+  it('is replaced by the recovery screen after a rendering error', async () => {
     const consoleError = jest.spyOn(console, 'error').mockImplementation();
     await renderApp({
       configureAdapters: ({ openStorage }) =>

@@ -56,7 +56,7 @@ describe('the discount of a job with a subtotal of 90.00', () => {
     expect(screen.getByText('Capped at the subtotal, €90.00')).toBeOnTheScreen();
   });
 
-  it('takes the whole typed amount once the subtotal has grown past it', async () => {
+  it('applies the whole typed amount once the subtotal exceeds it', async () => {
     await pressElements('Fixed discount');
     await fillFields({ Amount: '120' });
     await pressElements('Save', 'Counter sockets', '+1 h');
@@ -82,18 +82,18 @@ describe('the discount of a job with a subtotal of 90.00', () => {
     expect(screen.queryByText(/capped/i)).toBeNull();
   });
 
-  it('does not turn 10 % into 10.00 when the kind is switched', async () => {
+  it('does not turn 10 % into 10.00 when the type is switched', async () => {
     await pressElements('10%', 'Fixed discount');
     expect(getField('Amount')).toHaveDisplayValue('');
     expectTotal('€90.00');
   });
 
-  it('keeps the percentage when the kind is switched back', async () => {
+  it('keeps the percentage when the type is switched back', async () => {
     await pressElements('10%', 'Fixed discount', 'Percent discount');
     expectTotal('€81.00');
   });
 
-  it('rounds the total down with the fixed discount that gets there', async () => {
+  it('rounds the total down with a fixed discount', async () => {
     await pressElements('10%', 'Round to €80');
     expect(getField('Amount')).toHaveDisplayValue('10.00');
     expectTotal('€80.00');
@@ -106,7 +106,7 @@ describe('the discount of a job with a subtotal of 90.00', () => {
     expect(screen.getByText(/^Thousands or decimals\?/)).toBeOnTheScreen();
   });
 
-  it('saves despite invalid text in the kind that is not selected', async () => {
+  it('saves despite invalid text in the type that is not selected', async () => {
     await pressElements('Fixed discount');
     await fillFields({ Amount: '1.250' });
     await pressElements('5%', 'Save');

@@ -57,7 +57,7 @@ describe('a new job', () => {
     expect(screen.getByText('Enter the hourly rate')).toBeOnTheScreen();
   });
 
-  it('drops the error of a rate as soon as it is corrected', async () => {
+  it('clears the error of a rate as soon as it is corrected', async () => {
     await pressElements('New job');
     await fillFields({ Rate: '1.250' });
     fireEvent(getField('Rate'), 'blur');
@@ -76,7 +76,7 @@ describe('a new job', () => {
     expect(screen.getByTestId('job-total')).toHaveTextContent('€0.00');
   });
 
-  it('survives the app being killed', async () => {
+  it('is restored from its draft after a restart', async () => {
     await pressElements('New job', '+1 h');
     await fillFields({ Title: 'Boiler', Rate: '32,' });
     await advanceTime(300);
@@ -96,7 +96,7 @@ describe('a new job', () => {
 describe('an existing job', () => {
   beforeEach(() => pressElements('Counter sockets'));
 
-  it('is left without a question when nothing changed', async () => {
+  it('closes without a confirmation when nothing changed', async () => {
     await pressElements('Back');
     expectMonthTotal('€90.00');
   });
@@ -192,7 +192,7 @@ describe('an existing job', () => {
     expect(shouldCaptureTouch()).toBe(true);
   });
 
-  it('loses a removed line', async () => {
+  it('is saved without a removed line', async () => {
     await pressElements('Cable 3G2.5', 'Remove from job', 'Save');
     expectMonthTotal('€60.00');
   });

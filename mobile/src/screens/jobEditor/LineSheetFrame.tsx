@@ -13,7 +13,7 @@ interface LineSheetFrameProps {
   title: string;
   isNew: boolean;
   hasUnsavedChanges: boolean;
-  /** The line's live amount and how it comes about; absent while the input is incomplete. */
+  /** The line's live amount and its calculation; absent while the input is incomplete. */
   preview?: { caption: string; amountCents: number };
   onSubmit: () => void;
   onRemove: () => void;

@@ -12,7 +12,7 @@ const AUTOSAVE_DELAY_MS = 250;
 
 /**
  * Stores the form as a draft after each pause in typing and when the app leaves the foreground.
- * Call the returned function before deleting the draft, so that no delayed write brings it back.
+ * Call the returned function before deleting the draft, so that no delayed write recreates it.
  */
 export function useDraftAutosave(form: JobForm, initialState: InitialEditorState): () => void {
   const { database } = useAccount();

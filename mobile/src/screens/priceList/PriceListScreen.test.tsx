@@ -11,7 +11,7 @@ describe('the price list', () => {
   it.each([
     ['RELE', 'Relè'],
     ['cable', 'Nothing found for “cable”'],
-  ])('answers the search %j with %j', async (query, expectedText) => {
+  ])('for the query %j shows %j', async (query, expectedText) => {
     await fillFields({ 'Search materials': query });
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });

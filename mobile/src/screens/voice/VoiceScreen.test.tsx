@@ -1,8 +1,9 @@
 import { buildClient, buildJob, buildLabourEntry } from '@mastrino/core/testing';
 import { WORD_INTERVAL_MS } from '@mastrino/dev/adapters/speech/FakeSpeechRecognizer';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   advanceTime,
+  doublePressElement,
   fillFields,
   getField,
   pressElements,
@@ -36,7 +37,7 @@ describe('the preview', () => {
     expect(screen.getByText('Capped at the subtotal, €60.00')).toBeVisible();
   });
 
-  it('asks for the kind of a bare discount', async () => {
+  it('asks for the type of a discount without a unit', async () => {
     await typeText('sconto 10');
     await pressElements('€10.00');
     expect(screen.getByTestId('voice-total')).toHaveTextContent('€50.00');
@@ -65,11 +66,7 @@ describe('leaving', () => {
   });
 
   it('returns to the editor on a double tap', async () => {
-    const button = screen.getByRole('button', { name: 'Discard' });
-    await act(async () => {
-      await fireEvent.press(button);
-      await fireEvent.press(button);
-    });
+    await doublePressElement('Discard');
     expect(screen.getByTestId('job-total')).toBeVisible();
   });
 
@@ -93,7 +90,7 @@ describe('leaving', () => {
 });
 
 describe('the microphone', () => {
-  it('appends what it hears to the typed text', async () => {
+  it('appends the transcript to the typed text', async () => {
     await typeText('Kitchen,');
     await pressElements('Start listening');
     await advanceTime(2 * WORD_INTERVAL_MS);

@@ -2,7 +2,7 @@ import type { JobFormValues } from '../../forms/jobForm';
 import type { LocalDatabase } from '../../repositories/LocalDatabase';
 import type { JobContent } from './jobContent';
 
-/** Unsaved editor input, stored under the job's id so that it survives the app being killed. */
+/** Unsaved editor input, stored under the job's id so that it persists across a restart. */
 export interface JobDraft {
   /** The job as it was when the editor opened; absent for a new job. */
   baseline?: JobContent;

@@ -38,7 +38,7 @@ describe('SyncScheduler', () => {
   });
 
   it.each(['networkMonitor', 'foregroundMonitor'] as const)(
-    'syncs when %s reports a return',
+    'syncs when %s changes to true',
     async (monitorName) => {
       const { runSync, [monitorName]: monitor } = await startScheduler();
       monitor.emitValue(false);
@@ -56,14 +56,14 @@ describe('SyncScheduler', () => {
     expect(runSync).toHaveBeenCalledTimes(2);
   });
 
-  it('counts as connected after a sync succeeds although no return was reported', async () => {
+  it('counts as connected after a sync succeeds although no reconnection was reported', async () => {
     const { scheduler, networkMonitor } = await startScheduler();
     networkMonitor.emitValue(false);
     await scheduler.syncNow();
     expect(scheduler.store.getState().isConnected).toBe(true);
   });
 
-  it('answers any number of requests during a run with one more run after it', async () => {
+  it('coalesces the requests during a run into one more run', async () => {
     const { runSync, scheduler } = await startScheduler(
       jest.fn(() => new Promise((resolve) => setTimeout(resolve, 1000))),
     );

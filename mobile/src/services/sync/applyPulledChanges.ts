@@ -48,7 +48,7 @@ function restoreJobWithNewerWork(
   const children = [...labourEntries, ...materialLines, ...attachments];
   if (!children.some((child) => !child.deleted && child.updatedAt > job.updatedAt)) return;
 
-  // The smallest step beats the tombstone on every device alike, and loses to any later edit.
+  // Adding 1 supersedes the tombstone identically on every device, but no later edit.
   const change: RecordChange = {
     entity: 'job',
     record: { ...job, deleted: false, updatedAt: job.updatedAt + 1 },

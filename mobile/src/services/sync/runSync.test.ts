@@ -80,7 +80,7 @@ describe('conflicts', () => {
     expect([phone.getJob()?.title, tablet.getJob()?.title]).toEqual(['Newer', 'Newer']);
   });
 
-  it('lets an edit on a slow clock beat the version it was made on', async () => {
+  it('lets an edit on a slow clock supersede the version it was made on', async () => {
     tablet.now -= 5 * HOUR_MS;
     await editJob(tablet.database, 'job-1', { title: 'Slow clock' });
     await syncDevices(tablet, phone);
@@ -195,7 +195,7 @@ describe('a deleted job', () => {
 });
 
 describe('after the server is restored from a backup', () => {
-  it('gets back the records that it lost', async () => {
+  it('recovers the records that it lost', async () => {
     const restoreBackup = server.createBackup();
     await editJob(phone.database, 'job-2', { rateCents: 3000, labourEntries: [ONE_HOUR_ENTRY] });
     await phone.runSync();
@@ -217,7 +217,7 @@ describe('after the server is restored from a backup', () => {
 });
 
 describe('a pulled attachment that is older than the local copy', () => {
-  it('brings its remoteKey, and leaves the local file and edit in place', async () => {
+  it('sets its remoteKey, and leaves the local file and edit in place', async () => {
     await editJob(phone.database, 'job-1', { attachments: [PHOTO] });
     await receiveRecords(phone.database, {
       attachment: [buildAttachment({ remoteKey: 'key', fileName: 'old.jpg' })],

@@ -5,7 +5,7 @@ import { pushPendingOps } from './pushPendingOps';
 import { runDuringRequest } from './runDuringRequest';
 import { readCheckpoint, updateCheckpoint, type SyncContext } from './syncContext';
 
-/** The server lost whatever came after its backup, so this device sends all it has and starts over. */
+/** The server lacks the changes after its backup, so this resets the cursor and pushes every record. */
 async function recoverFromServerRestore(
   context: SyncContext,
   databaseGeneration: string,

@@ -92,7 +92,7 @@ describe('after the database is restored from an older dump', () => {
     backupDirectory = await createBackup(server.data);
   });
 
-  it('gets back what was added, changed and deleted since', async () => {
+  it('recovers what was added, changed and deleted since', async () => {
     await enterRecords(phone.database, generateRecords(JOB_COUNT));
     await editJob(phone.database, 'job-1', { title: 'Changed' });
     await deleteJob(phone.database, 'job-2');
@@ -105,7 +105,7 @@ describe('after the database is restored from an older dump', () => {
     expect(newDevice.readRecords()).toEqual(savedRecords);
   });
 
-  it('gets back the work of a lost phone from a device that had pulled it', async () => {
+  it('recovers the work of a lost phone from a device that had pulled it', async () => {
     await editJob(phone.database, 'job-1', { labourEntries: [{ id: 'labour-1', minutes: 60 }] });
     await syncDevices(phone, tablet);
 

@@ -4,7 +4,7 @@ import type { Transaction } from '../../repositories/Transaction';
 import type { SyncCheckpoint } from '../../stores/recordStore';
 import { getSyncCheckpoint, SYNC_CHECKPOINT_ID } from '../../stores/selectors';
 
-/** What one sync run works with. */
+/** The dependencies of one sync run. */
 export interface SyncContext {
   database: LocalDatabase;
   pushOps: (request: PushRequest) => Promise<PushResponse>;

@@ -89,7 +89,7 @@ async function expectPdfOnNewPhone(attachmentId: string) {
   expect(PDF_CONTENT.equals(await newPhone.readAttachment(attachmentId))).toBe(true);
 }
 
-it('repeats by itself an upload during which the server was killed', async () => {
+it('retries an upload during which the server was killed', async () => {
   const phone = await openPhone();
   isUploadStalled = true;
   const attachmentId = await phone.attachPdf();

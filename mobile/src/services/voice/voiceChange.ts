@@ -29,7 +29,7 @@ export interface ChangeState {
   id: string;
   sourceText: string;
   isChecked: boolean;
-  /** A price or the kind of a discount is missing. */
+  /** A price or the type of a discount is missing. */
   isUnanswered?: boolean;
   errorCode?: VoiceErrorCode;
 }

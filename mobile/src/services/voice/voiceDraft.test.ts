@@ -38,7 +38,7 @@ it('gives no choice to a different line at the same position', () => {
   expect(listUncheckedTexts(['3 prese', '2 placche'])).toEqual([]);
 });
 
-it('forgets the choices when the text is cleared', () => {
+it('resets the choices when the text is cleared', () => {
   expect(listUncheckedTexts(['2 ore', '', '2 ore'])).toEqual([]);
 });
 

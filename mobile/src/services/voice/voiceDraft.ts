@@ -72,7 +72,7 @@ function hasSameStart(left: ParsedLine, right: ParsedLine): boolean {
   );
 }
 
-/** Pairs each of `lines` with at most one of `knownLines`, the surest pairs first. */
+/** Pairs each of `lines` with at most one of `knownLines`, by the strictest rule first. */
 function matchLines(lines: ParsedLine[], knownLines: SpokenLine[]): Map<ParsedLine, SpokenLine> {
   const matches = new Map<ParsedLine, SpokenLine>();
   let candidates = knownLines;
