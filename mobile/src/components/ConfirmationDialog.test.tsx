@@ -3,12 +3,13 @@ import { I18nextProvider } from 'react-i18next';
 import { BackHandler } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { i18n } from '../i18n';
+import { requestConfirmation } from '../stores/confirmationStore';
 import { LIGHT_THEME } from '../theme';
-import { ConfirmationDialog, requestConfirmation } from './ConfirmationDialog';
+import { ConfirmationDialog } from './ConfirmationDialog';
 
 async function showDialog(isDismissable?: boolean) {
   jest.useFakeTimers();
-  const onAnswer = jest.fn();
+  const onResult = jest.fn();
   render(
     <PaperProvider theme={LIGHT_THEME}>
       <I18nextProvider i18n={i18n}>
@@ -17,8 +18,8 @@ async function showDialog(isDismissable?: boolean) {
     </PaperProvider>,
   );
   const confirmation = { title: 'Title', message: 'Message', confirmLabel: 'Yes', isDismissable };
-  await act(async () => void requestConfirmation(confirmation).then(onAnswer));
-  return onAnswer;
+  await act(async () => void requestConfirmation(confirmation).then(onResult));
+  return onResult;
 }
 
 it('stays open on the hardware Back button when isDismissable is false', async () => {
@@ -28,8 +29,8 @@ it('stays open on the hardware Back button when isDismissable is false', async (
   expect(screen.getByText('Title')).toBeOnTheScreen();
 });
 
-it('answers false when it is unmounted', async () => {
-  const onAnswer = await showDialog();
+it('resolves with false when it is unmounted', async () => {
+  const onResult = await showDialog();
   await act(async () => screen.unmount());
-  expect(onAnswer).toHaveBeenCalledWith(false);
+  expect(onResult).toHaveBeenCalledWith(false);
 });

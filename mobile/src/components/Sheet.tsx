@@ -24,10 +24,10 @@ import {
   type ViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { confirmDiscard } from '../stores/confirmationStore';
+import { useSheetRegistration } from '../stores/openSheetsStore';
 import { SPACING } from '../theme';
-import { confirmDiscard } from './ConfirmationDialog';
 import { IconAction } from './IconAction';
-import { useSheetRegistration } from './openSheets';
 import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './SheetParts';
 import { InputComponentContext } from './TextField';
 import { Typography } from './Typography';

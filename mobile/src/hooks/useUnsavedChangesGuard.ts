@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
-import { confirmDiscard } from '../components/ConfirmationDialog';
+import { confirmDiscard } from '../stores/confirmationStore';
 import { useAsyncAction } from './useAsyncAction';
 
 /**

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { requestConfirmation } from '../../components/ConfirmationDialog';
 import { showToast } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -9,6 +8,7 @@ import { prepareJobShare } from '../../services/archive/jobShare';
 import type { ExportFormat } from '../../services/exports/exportFormats';
 import { reopenJob } from '../../services/jobs/jobLifecycle';
 import { reopenSummary } from '../../services/summaries/summaryLifecycle';
+import { requestConfirmation } from '../../stores/confirmationStore';
 import type { LocalJob } from '../../stores/recordStore';
 import { useDocumentShare } from '../exports/useDocumentShare';
 import { useSummaryShare } from '../summaries/useSummaryShare';

@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirmDeletion } from '../../components/ConfirmationDialog';
 import type { JobForm } from '../../forms/jobForm';
 import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useGoBack } from '../../hooks/useGoBack';
 import { isPdf } from '../../services/attachments/fileTypes';
 import type { AttachmentContent } from '../../services/jobs/jobContent';
+import { confirmDeletion } from '../../stores/confirmationStore';
 import { useAttachmentFile } from './useAttachmentFile';
 import { useAttachmentList } from './useAttachmentList';
 import { useDownload } from './useDownload';

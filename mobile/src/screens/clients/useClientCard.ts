@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirmDeletion } from '../../components/ConfirmationDialog';
 import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useTable, useTables } from '../../hooks/useTables';
 import { assertClientHasNoJobs, deleteClient } from '../../services/clients';
+import { confirmDeletion } from '../../stores/confirmationStore';
 import { compareJobsNewestFirst, groupJobsByClient } from '../../stores/selectors';
 import { buildMonthSections } from '../../utils/sections';
 

@@ -1,7 +1,7 @@
-import { requestConfirmation } from '../../components/ConfirmationDialog';
 import { getJobTitle } from '../../i18n/getJobTitle';
 import type { DocumentLocale } from '../../services/documents/documentLocale';
 import type { MissingAttachment } from '../../services/exports/exportTask';
+import { requestConfirmation } from '../../stores/confirmationStore';
 import { groupByKey } from '../../utils/collections';
 
 /** Names each file under the reason why it is missing, and asks whether to export without them. */

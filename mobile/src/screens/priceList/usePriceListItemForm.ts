@@ -3,7 +3,6 @@ import type { PriceListItem } from '@mastrino/core';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { confirmDeletion } from '../../components/ConfirmationDialog';
 import {
   createPriceListItemFormValues,
   priceListItemFormSchema,
@@ -14,6 +13,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useTables';
 import { deletePriceListItem, savePriceListItem } from '../../services/priceList';
+import { confirmDeletion } from '../../stores/confirmationStore';
 
 const pricingSchema = priceListItemFormSchema.pick({ unitCostCents: true, markupPct: true });
 

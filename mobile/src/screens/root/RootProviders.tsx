@@ -8,11 +8,12 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
-import { ConfirmationDialog, useHasOpenDialog } from '../../components/ConfirmationDialog';
-import { useHasOpenSheet } from '../../components/openSheets';
+import { ConfirmationDialog } from '../../components/ConfirmationDialog';
 import { ToastHost } from '../../components/Toasts';
 import { Underlay } from '../../components/Underlay';
 import { i18n } from '../../i18n';
+import { useHasOpenDialog } from '../../stores/confirmationStore';
+import { useHasOpenSheet } from '../../stores/openSheetsStore';
 import { DARK_THEME, LIGHT_THEME } from '../../theme';
 import { PAPER_SETTINGS } from './paperSettings';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { requestConfirmation } from '../../components/ConfirmationDialog';
 import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSessionManager } from '../../hooks/useSessionManager';
 import { listPendingChanges } from '../../services/sync/pendingChanges';
+import { requestConfirmation } from '../../stores/confirmationStore';
 
 export function useSignOut(): () => void {
   const { t } = useTranslation();

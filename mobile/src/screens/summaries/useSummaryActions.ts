@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { confirmDeletion } from '../../components/ConfirmationDialog';
 import { showToast } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -10,6 +9,7 @@ import {
   deleteSummary,
   reopenSummary,
 } from '../../services/summaries/summaryLifecycle';
+import { confirmDeletion } from '../../stores/confirmationStore';
 
 export function useSummaryActions() {
   const { t } = useTranslation();

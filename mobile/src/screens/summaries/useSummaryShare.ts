@@ -1,6 +1,5 @@
 import type { Job } from '@mastrino/core';
 import { useTranslation } from 'react-i18next';
-import { requestConfirmation } from '../../components/ConfirmationDialog';
 import { showToast } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -9,6 +8,7 @@ import { useProGuard } from '../../hooks/useProGuard';
 import { getJobTitle } from '../../i18n/getJobTitle';
 import type { ExportFormat } from '../../services/exports/exportFormats';
 import { completeSummaryShare, prepareSummaryShare } from '../../services/summaries/summaryShare';
+import { requestConfirmation } from '../../stores/confirmationStore';
 import { useDocumentShare } from '../exports/useDocumentShare';
 
 const MAX_NAMED_JOB_COUNT = 50;
