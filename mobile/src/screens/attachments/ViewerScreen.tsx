@@ -1,4 +1,4 @@
-import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import type { AttachmentContent } from '../../services/jobs/jobContent';
 import { SPACING } from '../../theme';
 import type { EditorSectionProps } from '../jobEditor/sectionProps';
+import { NotFoundScreen } from '../root/NotFoundScreen';
 import { MeasuredArea } from './MeasuredArea';
 import { MediaRoute } from './MediaRoute';
 import { INITIAL_DOWNLOAD_STATE } from './useDownload';
@@ -28,7 +29,7 @@ function RequestedAttachment(editor: EditorSectionProps) {
   const [attachment] = useState(() =>
     editor.form.getValues('attachments').find(({ id }) => id === attachmentId),
   );
-  return attachment ? <Viewer {...editor} initialAttachment={attachment} /> : <Redirect href="/" />;
+  return attachment ? <Viewer {...editor} initialAttachment={attachment} /> : <NotFoundScreen />;
 }
 
 function Viewer({

@@ -1,8 +1,7 @@
 import type { BillingDetails, Currency } from '@mastrino/core';
 import type { LocalDatabase } from '../../repositories/LocalDatabase';
 import type { Transaction } from '../../repositories/Transaction';
-import { getSettings } from '../../stores/selectors';
-import { compareStrings } from '../../utils/collections';
+import { compareJobsNewestFirst, getSettings } from '../../stores/selectors';
 import type { MonthRange } from '../../utils/monthRanges';
 import { loadJobDetails, type JobDetails } from '../jobs/jobDetails';
 
@@ -39,9 +38,8 @@ export async function loadDocumentSnapshot(
     period: { fromMonth, toMonth },
     jobs: jobs
       .filter((job) => job.clientId === clientId)
-      .sort(
-        (left, right) => compareStrings(left.date, right.date) || compareStrings(left.id, right.id),
-      ),
+      .sort(compareJobsNewestFirst)
+      .reverse(),
   };
 }
 
