@@ -1,6 +1,6 @@
 import type { Credentials } from '@mastrino/core';
 import { i18n } from '@mastrino/mobile/src/i18n';
-import type { Language } from '@mastrino/mobile/src/i18n/languages';
+import type { SupportedLanguage } from '@mastrino/mobile/src/i18n/languages';
 import type { TFunction } from 'i18next';
 import type { Browser, Locator, Page } from 'playwright-core';
 
@@ -11,7 +11,7 @@ const IGNORED_CONSOLE_MESSAGE =
 export const SMALL_VIEWPORT = { width: 360, height: 640 };
 
 export interface PhoneOptions {
-  language?: Language;
+  language?: SupportedLanguage;
   colorScheme?: 'light' | 'dark';
   viewport?: { width: number; height: number };
   timezoneId?: string;

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { launchChromium } from '@mastrino/dev/launcher/launchChromium';
 import { renderPdf } from '@mastrino/dev/launcher/renderPdf';
-import type { Language } from '@mastrino/mobile/src/i18n/languages';
+import type { SupportedLanguage } from '@mastrino/mobile/src/i18n/languages';
 import { buildDocumentContent } from '@mastrino/mobile/src/services/documents/documentContent';
 import { createDocumentLocale } from '@mastrino/mobile/src/services/documents/documentLocale';
 import { buildPdfMarkup } from '@mastrino/mobile/src/services/documents/pdfMarkup';
@@ -28,7 +28,7 @@ let browser: Browser;
 beforeAll(async () => void (browser = await launchChromium()));
 afterAll(() => browser?.close());
 
-function buildMarkup(overrides: SnapshotOverrides, language: Language = 'en'): string {
+function buildMarkup(overrides: SnapshotOverrides, language: SupportedLanguage = 'en'): string {
   const content = buildDocumentContent(buildSnapshot(overrides));
   return buildPdfMarkup(content, createDocumentLocale(language, 'EUR'), {
     issueDate: '2027-02-01',
@@ -36,7 +36,10 @@ function buildMarkup(overrides: SnapshotOverrides, language: Language = 'en'): s
   });
 }
 
-async function printPages(overrides: SnapshotOverrides, language?: Language): Promise<string[]> {
+async function printPages(
+  overrides: SnapshotOverrides,
+  language?: SupportedLanguage,
+): Promise<string[]> {
   return readPdfPages(await renderPdf(browser, buildMarkup(overrides, language)));
 }
 

@@ -4,7 +4,7 @@ import type {
   SpeechRecognizer,
   SpeechSession,
 } from '@mastrino/mobile/src/adapters/speech/speechRecognizer';
-import type { Language } from '@mastrino/mobile/src/i18n/languages';
+import type { SupportedLanguage } from '@mastrino/mobile/src/i18n/languages';
 import { createStore } from 'zustand/vanilla';
 
 export const SPEECH_MODES = ['speaks', 'denied', 'unavailable', 'silent'] as const;
@@ -22,7 +22,7 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
   readonly store = createStore<{ mode: SpeechMode }>(() => ({ mode: 'speaks' }));
   isListening = false;
 
-  readonly requestAccess = (language: Language): Promise<SpeechAccess> => {
+  readonly requestAccess = (language: SupportedLanguage): Promise<SpeechAccess> => {
     const { mode } = this.store.getState();
     const isRefused = mode === 'denied' || mode === 'unavailable';
     return Promise.resolve(isRefused ? { failure: mode } : { locale: language });

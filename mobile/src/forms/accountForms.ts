@@ -26,7 +26,7 @@ export const signInFormSchema = emailFormSchema.extend(passwordFormSchema.shape)
 
 export const createAccountFormSchema = emailFormSchema.extend({ password: newPasswordField });
 
-export const resetPasswordFormSchema = z.object({
+export const newPasswordFormSchema = z.object({
   code: createCheckedField(resetCodeSchema, 'resetCodeFormat'),
   password: newPasswordField,
 });

@@ -2,11 +2,11 @@ import type { Currency } from '@mastrino/core';
 import { memoize } from 'es-toolkit/function';
 import { useTranslation } from 'react-i18next';
 import { createFormatters, type Formatters } from '../i18n/formatters';
-import { selectLanguage, type Language } from '../i18n/languages';
+import { selectLanguage, type SupportedLanguage } from '../i18n/languages';
 import { useSettings } from './useTables';
 
 const getFormatters = memoize(
-  ([language, currency]: [Language, Currency]) => createFormatters(language, currency),
+  ([language, currency]: [SupportedLanguage, Currency]) => createFormatters(language, currency),
   {
     getCacheKey: (languageAndCurrency) => languageAndCurrency.join(),
   },

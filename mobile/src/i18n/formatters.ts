@@ -2,7 +2,7 @@ import type { Currency, DecimalMark } from '@mastrino/core';
 import dayjs from 'dayjs';
 import 'dayjs/locale/it';
 import { upperFirst } from 'es-toolkit';
-import type { Language } from './languages';
+import type { SupportedLanguage } from './languages';
 
 export type Formatters = ReturnType<typeof createFormatters>;
 
@@ -15,7 +15,7 @@ function formatDuration(totalMinutes: number): string {
 }
 
 /** Creating an `Intl.NumberFormat` is slow on Hermes, so keep the result. */
-export function createFormatters(language: Language, currency: Currency) {
+export function createFormatters(language: SupportedLanguage, currency: Currency) {
   const moneyFormat = new Intl.NumberFormat(language, {
     style: 'currency',
     currency,

@@ -1,7 +1,7 @@
 import 'intl-pluralrules'; // Hermes has no Intl.PluralRules, which i18next needs.
 import { mapValues } from 'es-toolkit/object';
 import { createInstance } from 'i18next';
-import type { Language } from './languages';
+import type { SupportedLanguage } from './languages';
 import { accountMessages } from './messages/account';
 import { archiveMessages } from './messages/archive';
 import { attachmentsMessages } from './messages/attachments';
@@ -50,7 +50,7 @@ declare module 'i18next' {
   }
 }
 
-function collectMessages(language: Language) {
+function collectMessages(language: SupportedLanguage) {
   return { translation: mapValues(messagesByFeature, (messages) => messages[language]) };
 }
 

@@ -1,10 +1,10 @@
 export const LANGUAGES = ['en', 'it'] as const;
 
-export type Language = (typeof LANGUAGES)[number];
+export type SupportedLanguage = (typeof LANGUAGES)[number];
 
 /** The first supported language in the phone's order of preference, else English. */
-export function selectLanguage(preferredLanguageCodes: readonly string[]): Language {
-  const isSupported = (code: string): code is Language =>
+export function selectLanguage(preferredLanguageCodes: readonly string[]): SupportedLanguage {
+  const isSupported = (code: string): code is SupportedLanguage =>
     LANGUAGES.some((language) => language === code);
   return preferredLanguageCodes.find(isSupported) ?? 'en';
 }

@@ -1,13 +1,13 @@
 import { getLocales } from 'expo-localization';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
-import type { Language } from '../../i18n/languages';
+import type { SupportedLanguage } from '../../i18n/languages';
 
 /**
  * A locale of `language` that the phone recognizes on device. For any other, the library ignores
  * `requiresOnDeviceRecognition` and may send the audio to a server.
  */
-export async function findOnDeviceLocale(language: Language): Promise<string | undefined> {
+export async function findOnDeviceLocale(language: SupportedLanguage): Promise<string | undefined> {
   if (!ExpoSpeechRecognitionModule.supportsOnDeviceRecognition()) return undefined;
   const [{ languageTag, regionCode }] = getLocales();
   // Empty before Android 13. On iOS it also lists the locales that need a server.

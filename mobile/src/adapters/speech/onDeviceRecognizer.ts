@@ -3,7 +3,7 @@ import {
   type ExpoSpeechRecognitionErrorCode,
 } from 'expo-speech-recognition';
 import { Linking, Platform } from 'react-native';
-import type { Language } from '../../i18n/languages';
+import type { SupportedLanguage } from '../../i18n/languages';
 import { findOnDeviceLocale } from './onDeviceLocale';
 import type {
   SpeechAccess,
@@ -24,7 +24,7 @@ const FAILURE_BY_ERROR_CODE: Partial<Record<ExpoSpeechRecognitionErrorCode, Spee
   'speech-timeout': 'noSpeech',
 };
 
-async function requestAccess(language: Language): Promise<SpeechAccess> {
+async function requestAccess(language: SupportedLanguage): Promise<SpeechAccess> {
   // Android rejects when its recognition service cannot list its languages.
   const locale = await findOnDeviceLocale(language).catch(() => undefined);
   if (!locale) return { failure: 'unavailable' };

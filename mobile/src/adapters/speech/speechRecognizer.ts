@@ -1,4 +1,4 @@
-import type { Language } from '../../i18n/languages';
+import type { SupportedLanguage } from '../../i18n/languages';
 
 export type SpeechFailure = 'denied' | 'unavailable' | 'noSpeech' | 'interrupted';
 
@@ -20,7 +20,7 @@ export interface SpeechSession {
 /** Speech recognition that sends no audio off the phone. */
 export interface SpeechRecognizer {
   /** Finds a locale for `language`, then asks for the microphone permission. */
-  requestAccess: (language: Language) => Promise<SpeechAccess>;
+  requestAccess: (language: SupportedLanguage) => Promise<SpeechAccess>;
   startSession: (locale: string, listener: SpeechListener) => SpeechSession;
   openSettings: () => Promise<void>;
 }

@@ -6,7 +6,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { Sheet } from '../../components/Sheet';
 import { showToast } from '../../components/Toasts';
 import { Typography } from '../../components/Typography';
-import { emailFormSchema, resetPasswordFormSchema } from '../../forms/accountForms';
+import { emailFormSchema, newPasswordFormSchema } from '../../forms/accountForms';
 import { useSessionManager } from '../../hooks/useSessionManager';
 import { selectLanguage } from '../../i18n/languages';
 import { EmailField, PasswordField } from './CredentialFields';
@@ -69,7 +69,7 @@ function NewPasswordStep({
   const { t } = useTranslation();
   const sessionManager = useSessionManager();
   const { form, submission } = useAccountForm(
-    resetPasswordFormSchema,
+    newPasswordFormSchema,
     { code: '', password: '' },
     async (values) => {
       await sessionManager.resetPassword({ ...values, email });

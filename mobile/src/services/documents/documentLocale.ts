@@ -3,7 +3,7 @@ import type { BillingDetails, Currency } from '@mastrino/core';
 import type { TFunction } from 'i18next';
 import { i18n } from '../../i18n';
 import { createFormatters, type Formatters } from '../../i18n/formatters';
-import type { Language } from '../../i18n/languages';
+import type { SupportedLanguage } from '../../i18n/languages';
 import type { MonthRange } from '../../utils/monthRanges';
 import type { DocumentJob } from './documentContent';
 
@@ -17,7 +17,10 @@ export interface DocumentLocale {
   formatUnitPrice: (cents: number) => string;
 }
 
-export function createDocumentLocale(language: Language, currency: Currency): DocumentLocale {
+export function createDocumentLocale(
+  language: SupportedLanguage,
+  currency: Currency,
+): DocumentLocale {
   const unitPriceFormat = new Intl.NumberFormat(language, {
     style: 'currency',
     currency,
