@@ -5,7 +5,9 @@ import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COMPACT_FONT_SCALE, SPACING, useColors } from '../theme';
 
-/** A list screen's "add" action. It stays above the keyboard, for adding what a search did not find. */
+/**
+ * A list screen's "add" action. It stays above the keyboard, for adding what a search did not find.
+ */
 export function FloatingButton({ label, onPress }: { label: string; onPress: () => void }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();

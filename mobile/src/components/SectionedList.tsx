@@ -49,7 +49,10 @@ function flattenSections<Item extends { id: string }>(
   });
 }
 
-/** The virtualized list behind every list screen. Rows unmount off screen, so they must hold no state. */
+/**
+ * The virtualized list behind every list screen. Rows unmount off screen, so they must hold no
+ * state.
+ */
 export function SectionedList<Item extends { id: string }>({
   sections,
   renderItem,

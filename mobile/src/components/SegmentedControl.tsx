@@ -11,7 +11,10 @@ interface SegmentedControlProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Lines up with a field. Paper's segmented buttons are too low for a glove and too wide to share a row. */
+/**
+ * Lines up with a field. Paper's segmented buttons are too low for a glove and too wide to share a
+ * row.
+ */
 export function SegmentedControl<Value extends string>({
   options,
   value,

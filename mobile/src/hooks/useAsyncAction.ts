@@ -1,7 +1,10 @@
 import { useRef, useState } from 'react';
 import { showErrorToast } from '../components/Toasts';
 
-/** Turns `action` into a button's handler: it ignores a second tap while running, and shows a failure. */
+/**
+ * Turns `action` into a button's handler: it ignores a second tap while running, and shows a
+ * failure.
+ */
 export function useAsyncAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
   onError: (error: unknown) => void = showErrorToast,

@@ -4,7 +4,10 @@ import type { Table, TableName, Tables } from '../stores/recordStore';
 import { getSettings, hasCompletedFirstSync } from '../stores/selectors';
 import { useAccount } from './useAccount';
 
-/** Re-renders when the result of `selectValue` changes identity, so `selectValue` must not build a new object. */
+/**
+ * Re-renders when the result of `selectValue` changes identity, so `selectValue` must not build a
+ * new object.
+ */
 export function useTables<Selection>(selectValue: (tables: Tables) => Selection): Selection {
   return useStore(useAccount().database.store, (state) => selectValue(state.tables));
 }

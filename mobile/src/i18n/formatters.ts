@@ -6,7 +6,9 @@ import type { SupportedLanguage } from './languages';
 
 export type Formatters = ReturnType<typeof createFormatters>;
 
-/** "1 h 30 min". The symbols are the same in every language, and `parseDuration` reads them back. */
+/**
+ * "1 h 30 min". The symbols are the same in every language, and `parseDuration` reads them back.
+ */
 function formatDuration(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;

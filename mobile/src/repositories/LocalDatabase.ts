@@ -9,7 +9,9 @@ import { refreshJobTotals } from './recordRepository';
 import { getRowKey, RowStorage, type StoredRow } from './RowStorage';
 import { Transaction } from './Transaction';
 
-/** One account's data on this device. `store` mirrors the storage, and changes only after a write. */
+/**
+ * One account's data on this device. `store` mirrors the storage, and changes only after a write.
+ */
 export class LocalDatabase {
   readonly store = createRecordStore();
   private readonly mutex = new Mutex();
@@ -38,7 +40,10 @@ export class LocalDatabase {
     return this.rowStorage.listJobIdsWithLines();
   }
 
-  /** Runs `operation` with exclusive access and then stores its writes. If `operation` throws, nothing is stored. */
+  /**
+   * Runs `operation` with exclusive access and then stores its writes. If `operation` throws,
+   * nothing is stored.
+   */
   async runTransaction<Result>(
     operation: (transaction: Transaction) => Result | Promise<Result>,
   ): Promise<Result> {

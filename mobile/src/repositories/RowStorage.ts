@@ -9,7 +9,9 @@ import { getLineJson, PageIndex, parsePage, serializePage, setPageRow } from './
 const MAX_KEYS_PER_BATCH = 990;
 const JOB_LINES_PREFIX = 'jobLines/';
 
-/** `jobLines` is the one table that is read on demand, and so has a key per row instead of pages. */
+/**
+ * `jobLines` is the one table that is read on demand, and so has a key per row instead of pages.
+ */
 export type StoredTableName = TableName | 'jobLines';
 
 export interface StoredRow {

@@ -9,7 +9,10 @@ const FORMAT_VERSION_KEY = 'formatVersion';
 /** The migration at index i upgrades format i + 1 to format i + 2. */
 const MIGRATIONS: readonly Migration[] = [];
 
-/** Brings `storage` to the current format. Refuses, and leaves untouched, a format that it doesn't know. */
+/**
+ * Brings `storage` to the current format. Refuses, and leaves untouched, a format that it doesn't
+ * know.
+ */
 export async function upgradeStorageFormat(
   storage: KeyValueStorage,
   migrations = MIGRATIONS,

@@ -8,7 +8,9 @@ export function ignoreExpectedError(error: unknown): void {
   if (!(error instanceof ApiError || error instanceof UserError)) throw error;
 }
 
-/** Runs a device's syncs with each request and response held until the test delivers or drops it. */
+/**
+ * Runs a device's syncs with each request and response held until the test delivers or drops it.
+ */
 export class ScriptedConnection {
   private activeRun?: Promise<void>;
   private settleMessage?: (isDelivered: boolean) => void;

@@ -42,7 +42,9 @@ export function failWrite(storage: InMemoryStorage, failingWriteNumber = 1): voi
   };
 }
 
-/** Opens a job as the editor does, applies `changes` and saves. An unknown `jobId` creates the job. */
+/**
+ * Opens a job as the editor does, applies `changes` and saves. An unknown `jobId` creates the job.
+ */
 export async function editJob(
   database: LocalDatabase,
   jobId: string,

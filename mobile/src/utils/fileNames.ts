@@ -28,7 +28,9 @@ export function sanitizeSegment(text: string): string {
     .replace(WINDOWS_DEVICE_NAME, '$1_');
 }
 
-/** Allocates unique names in one directory. A name in use, in any letter case, gets " (2)", " (3)"…. */
+/**
+ * Allocates unique names in one directory. A name in use, in any letter case, gets " (2)", " (3)"….
+ */
 export function createNameAllocator() {
   const usedNames = new Set<string>();
   return (stem: string, extension = ''): string => {

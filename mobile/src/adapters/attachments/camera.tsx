@@ -2,7 +2,9 @@ import { Camera as ExpoCamera, CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef, type ComponentType, type Ref } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 
-/** At the default of 1, the picture of a 50-megapixel sensor can exceed the attachment size limit. */
+/**
+ * At the default of 1, the picture of a 50-megapixel sensor can exceed the attachment size limit.
+ */
 const CAPTURE_QUALITY = 0.9;
 
 export interface ViewfinderHandle {
@@ -21,7 +23,9 @@ export interface ViewfinderProps {
 }
 
 export interface Camera {
-  /** Prompts the user unless the system blocks the prompt. Resolves with whether access is granted. */
+  /**
+   * Prompts the user unless the system blocks the prompt. Resolves with whether access is granted.
+   */
   requestPermission(): Promise<boolean>;
   openSettings(): Promise<void>;
   /** The back camera's picture, centred and scaled to cover the parent view. */

@@ -6,7 +6,9 @@ import type { FileStore } from '../attachments/fileStore';
 import { loadFontFaceRules } from './pdfFonts';
 
 export interface PdfPrinter {
-  /** CSS that the markup must include: the fonts and, where they come from CSS, the page margins. */
+  /**
+   * CSS that the markup must include: the fonts and, where they come from CSS, the page margins.
+   */
   loadStyles(): Promise<string>;
   /** Prints `markup` on A4 pages to `path` in `files`. */
   printToFile(markup: string, files: FileStore, path: string): Promise<void>;

@@ -3,7 +3,9 @@ import { Dialog, Portal } from 'react-native-paper';
 import { LoadingState } from '../../components/LoadingState';
 import { Typography } from '../../components/Typography';
 
-/** Covers the editor, so that the job cannot be saved without the files that are still being added. */
+/**
+ * Covers the editor, so that the job cannot be saved without the files that are still being added.
+ */
 export function ImportDialog({ message }: { message: string }) {
   return (
     <Portal>

@@ -11,7 +11,9 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { describeDiscountPct } from '../../i18n/describeLines';
 import { useFormTotals } from './useFormTotals';
 
-/** The pinned breakdown. Above the keyboard it keeps only the discount and the total, to leave room. */
+/**
+ * The pinned breakdown. Above the keyboard it keeps only the discount and the total, to leave room.
+ */
 export function TotalsBreakdown({ form, children }: { form: JobForm; children: ReactNode }) {
   const { t } = useTranslation();
   const formatters = useFormatters();

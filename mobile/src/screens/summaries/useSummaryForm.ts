@@ -30,7 +30,9 @@ import { useBillingConflicts } from './useBillingConflicts';
 
 export type SummaryFormController = ReturnType<typeof useSummaryForm>;
 
-/** Changes the jobs of `summary` or, without one, creates a summary. A sync never resets the fields. */
+/**
+ * Changes the jobs of `summary` or, without one, creates a summary. A sync never resets the fields.
+ */
 export function useSummaryForm(summary: Summary | undefined, initialClientId?: string) {
   const { database } = useAccount();
   const { createId } = useAdapters();

@@ -28,7 +28,10 @@ export function buildArchiveIndex(
   };
 }
 
-/** A summary matches every month of its period, and a query that matches its client or one of its jobs. */
+/**
+ * A summary matches every month of its period, and a query that matches its client or one of its
+ * jobs.
+ */
 export function searchArchive(
   index: ArchiveIndex,
   { query, month, clientId }: ArchiveFilter,

@@ -10,7 +10,10 @@ import { createFileName, getExtension } from './fileTypes';
 
 export type FileOwner = Pick<Attachment, 'id' | 'mime'>;
 
-/** One account's attachment files on this device. It deletes those that no record or draft references. */
+/**
+ * One account's attachment files on this device. It deletes those that no record or draft
+ * references.
+ */
 export class AttachmentFiles {
   /** The same in `documentFiles` and, for temporary files, in `cacheFiles`. */
   private readonly directory: string;
@@ -63,7 +66,9 @@ export class AttachmentFiles {
     this.storedPathsById.set(attachment.id, path);
   }
 
-  /** Other apps show and forward a file under its name on disk. The copy lasts until the next start. */
+  /**
+   * Other apps show and forward a file under its name on disk. The copy lasts until the next start.
+   */
   async createNamedPdfCopy(attachment: FileOwner & { fileName: string }): Promise<string> {
     const { cacheFiles } = this.adapters;
     const name = createFileName(sanitizeSegment(attachment.fileName), 'pdf');
@@ -115,7 +120,9 @@ export class AttachmentFiles {
     if (this.isDirectoryLoaded && this.suspensionCount === 0) await this.reconcileFileRows();
   }
 
-  /** Rows and files also differ after a phone was restored from a backup that held only one of them. */
+  /**
+   * Rows and files also differ after a phone was restored from a backup that held only one of them.
+   */
   private reconcileFileRows(): Promise<void> {
     return this.database.runTransaction((transaction) => {
       const { attachment, attachmentFile } = transaction.initialTables;

@@ -11,7 +11,10 @@ const MAX_RETRY_DELAY_MS = 128_000;
 
 const uploadResponseSchema = z.object({ remoteKey: z.string().min(1) });
 
-/** Uploads files one at a time, concurrently with record sync. The queue is derived from the stored rows. */
+/**
+ * Uploads files one at a time, concurrently with record sync. The queue is derived from the stored
+ * rows.
+ */
 export class UploadQueue {
   private readonly retryTimersById = new Map<string, ReturnType<typeof setTimeout>>();
   private readonly unsubscribeFunctions: (() => void)[];

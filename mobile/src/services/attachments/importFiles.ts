@@ -123,7 +123,9 @@ export async function importFiles(
   return rejections;
 }
 
-/** A copy of a camera picture, turned clockwise. It has a new id, since a stored file never changes. */
+/**
+ * A copy of a camera picture, turned clockwise. It has a new id, since a stored file never changes.
+ */
 export function rotatePicture(
   { adapters, files }: AttachmentContext,
   picture: AttachmentContent,

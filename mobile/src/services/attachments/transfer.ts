@@ -11,7 +11,10 @@ function calculateTransferTimeout(sizeBytes: number): number {
   return BASE_TIMEOUT_MS + Math.ceil(sizeBytes / MIN_BYTES_PER_MS);
 }
 
-/** Runs `sendRequest` with a request that aborts on timeout, on `signal` and when the account closes. */
+/**
+ * Runs `sendRequest` with a request that aborts on timeout, on `signal` and when the account
+ * closes.
+ */
 export async function runTransfer<Result>(
   { getToken, stopSignal }: AttachmentContext,
   { mediaId, sizeBytes, signal }: { mediaId: string; sizeBytes: number; signal?: AbortSignal },
@@ -45,7 +48,9 @@ export function findConnectionProblem(
   return needsSignIn ? 'sessionExpired' : undefined;
 }
 
-/** A native transfer error does not tell whether the server is reachable, so a record sync checks. */
+/**
+ * A native transfer error does not tell whether the server is reachable, so a record sync checks.
+ */
 export async function diagnoseConnection(sync: SyncScheduler) {
   if (!findConnectionProblem(sync)) await sync.syncNow();
   return findConnectionProblem(sync);

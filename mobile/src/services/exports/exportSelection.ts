@@ -16,7 +16,10 @@ interface ClientJobs {
   jobs: LocalJob[];
 }
 
-/** The clients with jobs in `month`, by name. Equal names are ordered by id, so that the order is stable. */
+/**
+ * The clients with jobs in `month`, by name. Equal names are ordered by id, so that the order is
+ * stable.
+ */
 export function listMonthClients(
   jobTable: Table<'job'>,
   clientTable: Table<'client'>,

@@ -3,7 +3,9 @@ import type { FileStore } from '../../adapters/attachments/fileStore';
 
 const STAGING_ROOT = 'exports';
 
-/** A receiving app, such as a cloud drive waiting for signal, can read a file hours after the share. */
+/**
+ * A receiving app, such as a cloud drive waiting for signal, can read a file hours after the share.
+ */
 export const EXPORT_RETENTION_MS = 24 * 60 * 60 * 1000;
 
 export function createStagingPath(exportId: string): string {

@@ -38,7 +38,9 @@ export class ExportCancelledError extends Error {
   override readonly name = 'ExportCancelledError';
 }
 
-/** Yields to the event loop, so that the screen can handle Cancel. Throws if `signal` is aborted. */
+/**
+ * Yields to the event loop, so that the screen can handle Cancel. Throws if `signal` is aborted.
+ */
 export async function reportProgress(
   { onProgress, signal }: ExportTask,
   progress: ExportProgress | undefined,

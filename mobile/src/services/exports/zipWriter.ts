@@ -15,7 +15,9 @@ interface ZipContents {
   files: ZipFile[];
 }
 
-/** The part of a Node stream that jszip uses. jszip resumes it when its file is the next to write. */
+/**
+ * The part of a Node stream that jszip uses. jszip resumes it when its file is the next to write.
+ */
 class FileSource {
   readonly whenResumed: Promise<void>;
   resume = () => {};

@@ -31,7 +31,10 @@ export function completeJob(database: LocalDatabase, jobId: string): Promise<voi
   });
 }
 
-/** Reopening an archived job also reopens the summaries that hold it; their other jobs stay archived. */
+/**
+ * Reopening an archived job also reopens the summaries that hold it; their other jobs stay
+ * archived.
+ */
 export async function reopenJobs(
   transaction: Transaction,
   jobIds: readonly string[],

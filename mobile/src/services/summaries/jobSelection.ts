@@ -30,7 +30,9 @@ export function changeClient(
   return { ...fields, clientId, jobIds: listOpenJobIds(jobs) };
 }
 
-/** Keeps the user's choices in the months that remain, and selects the open jobs of added months. */
+/**
+ * Keeps the user's choices in the months that remain, and selects the open jobs of added months.
+ */
 export function changeRange(
   fields: SummaryFields,
   range: MonthRange,

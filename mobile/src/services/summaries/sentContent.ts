@@ -15,7 +15,10 @@ export function listSentJobIds(summary: Summary): string[] {
   return summary.sentJobIds ?? (summary.status === 'archived' ? summary.jobIds : []);
 }
 
-/** Compares the job ids and the total with the last share. Reads no lines, so it is fast enough for lists. */
+/**
+ * Compares the job ids and the total with the last share. Reads no lines, so it is fast enough for
+ * lists.
+ */
 export function matchesSentTotal(summary: Summary, jobs: readonly Job[]): boolean {
   const jobIds = jobs.map((job) => job.id);
   const hasDroppedJob = summary.status === 'archived' && jobIds.length < summary.jobIds.length;

@@ -72,7 +72,9 @@ export function archiveSentSummary(database: LocalDatabase, summaryId: string): 
   });
 }
 
-/** The summary is written last, so an interrupted write leaves it archived, to be reopened again. */
+/**
+ * The summary is written last, so an interrupted write leaves it archived, to be reopened again.
+ */
 export function reopenSummary(database: LocalDatabase, summaryId: string): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const summary = getSummary(transaction, summaryId);

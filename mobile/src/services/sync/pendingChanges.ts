@@ -4,7 +4,10 @@ import { memoizeByIdentity } from '../../utils/collections';
 
 const MAX_UPLOAD_ATTEMPTS = 5;
 
-/** One change as a user counts it: a job with its lines is one, and so is an attachment with its file. */
+/**
+ * One change as a user counts it: a job with its lines is one, and so is an attachment with its
+ * file.
+ */
 export interface PendingChange {
   id: string;
   entity: Exclude<Entity, 'labourEntry' | 'materialLine'>;

@@ -5,7 +5,9 @@ import { pushPendingOps } from './pushPendingOps';
 import { runDuringRequest } from './runDuringRequest';
 import { readCheckpoint, updateCheckpoint, type SyncContext } from './syncContext';
 
-/** The server lacks the changes after its backup, so this resets the cursor and pushes every record. */
+/**
+ * The server lacks the changes after its backup, so this resets the cursor and pushes every record.
+ */
 async function recoverFromServerRestore(
   context: SyncContext,
   databaseGeneration: string,

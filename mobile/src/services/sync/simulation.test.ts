@@ -81,7 +81,9 @@ const stepArbitrary = fc.record({
 
 type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-/** Plays `steps`, expects the devices to converge, and returns the result with every saved version. */
+/**
+ * Plays `steps`, expects the devices to converge, and returns the result with every saved version.
+ */
 async function runSimulation(steps: Step[]) {
   const server = await createSimulatedServer(PAGE_LIMITS);
   const devices = await Promise.all(
@@ -125,7 +127,9 @@ async function runSimulation(steps: Step[]) {
 
 type Outcome = Awaited<ReturnType<typeof runSimulation>>;
 
-/** Each record ends as its newest saved version, or as the restoration of a job's newest tombstone. */
+/**
+ * Each record ends as its newest saved version, or as the restoration of a job's newest tombstone.
+ */
 function expectNoLostEdit({ newDevice, savedVersions }: Outcome) {
   const finalRecords = newDevice.readRecords();
   const omitDerivedFields = (record: object) =>

@@ -19,13 +19,17 @@ const FAULTS = ['fails', 'kills the app'] as const;
 interface Scenario {
   phone: SimulatedDevice;
   tablet: SimulatedDevice;
-  /** Runs `operation` with the fault on the phone, and resolves with whether it reported success. */
+  /**
+   * Runs `operation` with the fault on the phone, and resolves with whether it reported success.
+   */
   runWithFault(operation: () => Promise<unknown>): Promise<boolean>;
   /** Resolves with a fresh install that equals both devices. */
   convergeDevices(): Promise<SimulatedDevice>;
 }
 
-/** Repeats `runScenario` with the fault at the first write, then at the second, until none is left. */
+/**
+ * Repeats `runScenario` with the fault at the first write, then at the second, until none is left.
+ */
 async function injectFaultAtEachWrite(
   fault: (typeof FAULTS)[number],
   runScenario: (scenario: Scenario) => Promise<void>,
