@@ -10,7 +10,7 @@ module.exports = function createPlatformConfig(platform) {
       '\\.mjs$': createTransform(platform),
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!.*(react-native|expo|standard-navigation|flash-list|gifted-charts|color|uuid))',
+      '/node_modules/(?!.*(react-native|expo|standard-navigation|gifted-charts|color|uuid))',
     ],
     setupFilesAfterEnv: ['<rootDir>/src/testing/setUpNativeMocks.tsx'],
   };
