@@ -17,7 +17,6 @@ export function useViewer(form: JobForm, initialAttachment: AttachmentContent) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { attachments } = useAccount();
-  const goBack = useGoBack();
   const { items, removeItem } = useAttachmentList(form);
   const [attachment, setAttachment] = useState(initialAttachment);
   const index = items.findIndex(({ id }) => id === attachment.id);

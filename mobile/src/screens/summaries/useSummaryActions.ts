@@ -15,7 +15,6 @@ export function useSummaryActions() {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { database } = useAccount();
-  const goBack = useGoBack();
 
   const reopening = useAsyncAction(async (summaryId: string) => {
     await reopenSummary(database, summaryId);

@@ -47,7 +47,6 @@ export function useSummaryForm(summary: Summary | undefined, initialClientId?: s
     () => baseline ?? createNewSummaryFormValues(database.getTables(), initialClientId),
   );
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const goBack = useGoBack();
   const allowLeaving = useUnsavedChangesGuard(baseline !== undefined && !isEqual(baseline, fields));
 
   const conflicts = useBillingConflicts(fields.clientId, summaryId);
