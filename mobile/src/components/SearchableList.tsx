@@ -31,8 +31,9 @@ export function SearchableList<Item extends { id: string }>({
         autoFocus={autoFocus}
       />
       <SectionedList
+        // A new list starts at its top, and renders one screen of rows before the rest.
+        key={trimmedQuery}
         hasStickyHeaders
-        scrollResetKey={trimmedQuery}
         emptyState={
           trimmedQuery === '' ? (
             emptyState

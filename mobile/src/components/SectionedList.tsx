@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, Keyboard, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '../hooks/useAccount';
@@ -29,8 +29,6 @@ export interface SectionedListProps<Item> {
   hasStickyHeaders?: boolean;
   /** Enables pull-to-refresh, which starts a sync. */
   syncsOnPull?: boolean;
-  /** The list scrolls to its top when this changes, as for a new search or filter. */
-  scrollResetKey?: string;
   /** Holds the visible rows still when rows above them come or go. Not for searches or filters. */
   anchorsVisibleRows?: boolean;
 }
@@ -60,7 +58,6 @@ export function SectionedList<Item extends { id: string }>({
   emptyState,
   hasStickyHeaders,
   syncsOnPull,
-  scrollResetKey,
   anchorsVisibleRows,
 }: SectionedListProps<Item>) {
   const colors = useColors();
@@ -77,15 +74,9 @@ export function SectionedList<Item extends { id: string }>({
         : undefined,
     [rows, hasStickyHeaders, firstRowIndex],
   );
-  const listRef = useRef<FlatList<Row<Item>>>(null);
-  useEffect(
-    () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
-    [scrollResetKey],
-  );
 
   return (
     <FlatList
-      ref={listRef}
       data={rows}
       keyExtractor={(row) => row.key}
       initialNumToRender={INITIAL_ROW_COUNT}
