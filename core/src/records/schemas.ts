@@ -64,6 +64,8 @@ const jobSchema = z
     discountValue: z.number().min(0).max(LIMITS.amountCents),
     notes: longTextSchema.optional(),
     status: z.enum(['open', 'completed', 'archived']),
+    /** Decides conflicts about `status`, as `updatedAt` does for the other fields. */
+    statusUpdatedAt: timestampSchema.optional(),
     /** A cache: each device recomputes it from the job's lines. */
     totals: z.object({
       labour: sumCentsSchema,

@@ -3,8 +3,8 @@ interface Versioned {
 }
 
 /** The `updatedAt` of an edit: above the version it was made on, whatever the device's clock says. */
-export function getNextUpdatedAt(now: number, previous: Versioned | undefined): number {
-  return Math.max(now, (previous?.updatedAt ?? 0) + 1);
+export function getNextUpdatedAt(now: number, previousUpdatedAt = 0): number {
+  return Math.max(now, previousUpdatedAt + 1);
 }
 
 /** The newest `updatedAt` wins. On a tie the server's copy does, so that all devices converge. */

@@ -2,6 +2,7 @@ import {
   calculateJobTotals,
   getNextUpdatedAt,
   type Entity,
+  type Job,
   type RecordByEntity,
   type RecordChange,
 } from '@mastrino/core';
@@ -96,8 +97,18 @@ export function editRecord<E extends Entity>(
   entity: E,
   record: Omit<RecordByEntity[E], 'updatedAt'> & { updatedAt?: number },
 ): void {
-  const updatedAt = getNextUpdatedAt(transaction.now, { updatedAt: record.updatedAt ?? 0 });
+  const updatedAt = getNextUpdatedAt(transaction.now, record.updatedAt);
   const change = { entity, record: { ...record, updatedAt } as RecordByEntity[E] } as RecordChange;
+  putRecord(transaction, change);
+  enqueueRecord(transaction, change);
+}
+
+/**
+ * Stores and queues a change that involves none of the job's typed fields. Adding 1 to `updatedAt`
+ * supersedes this version of the job, but no edit that another device has made on it.
+ */
+export function amendJob(transaction: Transaction, job: Job): void {
+  const change: RecordChange = { entity: 'job', record: { ...job, updatedAt: job.updatedAt + 1 } };
   putRecord(transaction, change);
   enqueueRecord(transaction, change);
 }

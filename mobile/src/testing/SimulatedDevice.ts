@@ -55,7 +55,7 @@ export class SimulatedDevice {
   }
 }
 
-/** Three rounds carry every change, and the job restorations that it causes, to every device. */
+/** Three rounds carry every change, and the restorations and merges that it causes, to every device. */
 export async function syncDevices(...devices: SimulatedDevice[]): Promise<void> {
   for (const device of [...devices, ...devices, ...devices]) await device.runSync();
 }

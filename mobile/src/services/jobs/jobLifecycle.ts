@@ -1,6 +1,6 @@
-import type { Job, JobStatus } from '@mastrino/core';
+import { getNextUpdatedAt, type Job, type JobStatus } from '@mastrino/core';
 import type { LocalDatabase } from '../../repositories/LocalDatabase';
-import { editRecord } from '../../repositories/recordRepository';
+import { amendJob, editRecord } from '../../repositories/recordRepository';
 import type { Transaction } from '../../repositories/Transaction';
 import { listActiveRecords } from '../../stores/selectors';
 import { UserError } from '../../utils/UserError';
@@ -19,8 +19,9 @@ export async function setJobStatuses(
   await transaction.loadJobLines(jobIds);
   for (const jobId of jobIds) {
     const job = transaction.getRow('job', jobId);
-    if (job && !job.deleted && job.status !== status)
-      editRecord(transaction, 'job', { ...job, status });
+    if (!job || job.deleted || job.status === status) continue;
+    const statusUpdatedAt = getNextUpdatedAt(transaction.now, job.statusUpdatedAt);
+    amendJob(transaction, { ...job, status, statusUpdatedAt });
   }
 }
 

@@ -53,7 +53,10 @@ describe('an archived summary', () => {
       { labourEntry: [buildLabourEntry({ ...REMOTE_EDIT, minutes: 60, rateCents: 6000 })] },
     ],
     ['a new description', { job: [{ ...SENT_JOB, description: 'Two sockets' }] }],
-    ['a reopened job', { job: [{ ...SENT_JOB, status: 'open' }] }],
+    [
+      'a reopened job',
+      { job: [{ ...SENT_JOB, status: 'open', statusUpdatedAt: REMOTE_EDIT.updatedAt }] },
+    ],
     ['a deleted job', { job: [{ ...SENT_JOB, deleted: true }] }],
     ['a job of another client', { job: [{ ...SENT_JOB, clientId: 'client-2' }] }],
     ['another currency', { settings: [buildSettings({ currency: 'CHF' })] }],

@@ -1,6 +1,6 @@
-import { isDeviceCopyNewer, type RecordChange } from '@mastrino/core';
+import { isDeviceCopyNewer, type Job, type RecordChange } from '@mastrino/core';
 import {
-  enqueueRecord,
+  amendJob,
   getPendingOpId,
   getRecord,
   getRecordReference,
@@ -16,6 +16,15 @@ function getAffectedJobId({ entity, record }: RecordChange): string | undefined 
   return 'jobId' in record ? record.jobId : undefined;
 }
 
+/** Gives the newer copy of a job the status of the older one, if that status was set later. */
+function mergeJobStatus(transaction: Transaction, deviceCopy: Job, serverCopy: Job): void {
+  const [newerCopy, { status, statusUpdatedAt = 0 }] = isDeviceCopyNewer(deviceCopy, serverCopy)
+    ? [deviceCopy, serverCopy]
+    : [serverCopy, deviceCopy];
+  if (!newerCopy.deleted && statusUpdatedAt > (newerCopy.statusUpdatedAt ?? 0))
+    amendJob(transaction, { ...newerCopy, status, statusUpdatedAt });
+}
+
 function applyChange(transaction: Transaction, change: RecordChange): void {
   const reference = getRecordReference(change);
   if (!isRecordReadable(transaction, reference)) return;
@@ -29,6 +38,8 @@ function applyChange(transaction: Transaction, change: RecordChange): void {
     const { id, remoteKey } = change.record;
     transaction.putRow('attachment', id, { ...change.record, ...deviceCopy, remoteKey });
   }
+  if (deviceCopy && change.entity === 'job')
+    mergeJobStatus(transaction, deviceCopy as Job, change.record);
 }
 
 /** Restores a deleted job that has a line or attachment newer than its tombstone. */
@@ -46,15 +57,8 @@ function restoreJobWithNewerWork(
   ].flatMap(({ id }) => transaction.getRow('attachment', id) ?? []);
   const { labourEntries, materialLines } = transaction.getJobLines(jobId);
   const children = [...labourEntries, ...materialLines, ...attachments];
-  if (!children.some((child) => !child.deleted && child.updatedAt > job.updatedAt)) return;
-
-  // Adding 1 supersedes the tombstone identically on every device, but no later edit.
-  const change: RecordChange = {
-    entity: 'job',
-    record: { ...job, deleted: false, updatedAt: job.updatedAt + 1 },
-  };
-  putRecord(transaction, change);
-  enqueueRecord(transaction, change);
+  if (children.some((child) => !child.deleted && child.updatedAt > job.updatedAt))
+    amendJob(transaction, { ...job, deleted: false });
 }
 
 /** Merges one page of a pull. Applying the same page again changes nothing. */
