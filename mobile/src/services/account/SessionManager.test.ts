@@ -55,6 +55,15 @@ describe('SessionManager', () => {
     expect(getAccount().session.email).toBe(ANNA.email);
   });
 
+  it('opens the account once for overlapping calls', async () => {
+    await manager.closeAccount();
+    manager = new SessionManager(adapters);
+    const onStateChange = jest.fn();
+    manager.store.subscribe(onStateChange);
+    await Promise.all([manager.openStoredSession(), manager.openStoredSession()]);
+    expect(onStateChange).toHaveBeenCalledTimes(1);
+  });
+
   it('syncs the changes left at sign-out when that account signs in again', async () => {
     await signOutWithPendingJob();
     await manager.signIn(ANNA);

@@ -20,23 +20,17 @@ type SessionState =
 export class SessionManager {
   readonly store = createStore<SessionState>(() => ({ status: 'opening' }));
   private readonly repository;
+  private pendingOpen?: Promise<void>;
 
   constructor(private readonly adapters: Adapters) {
     this.repository = createSessionRepository(adapters);
   }
 
   /** Opens the account that was signed in last, without waiting for the network. */
-  async openStoredSession(): Promise<void> {
-    try {
-      const session = await this.repository.readSession();
-      this.setState(
-        session
-          ? { status: 'signedIn', account: await openAccount(this.adapters, session) }
-          : { status: 'signedOut' },
-      );
-    } catch (error) {
-      this.setState({ status: 'failed', error });
-    }
+  openStoredSession(): Promise<void> {
+    // Two databases on one storage would overwrite each other's rows.
+    this.pendingOpen ??= this.loadSession().finally(() => (this.pendingOpen = undefined));
+    return this.pendingOpen;
   }
 
   async signIn(credentials: Credentials): Promise<void> {
@@ -82,6 +76,19 @@ export class SessionManager {
 
   async closeAccount(): Promise<void> {
     await this.getAccount()?.close();
+  }
+
+  private async loadSession(): Promise<void> {
+    try {
+      const session = await this.repository.readSession();
+      this.setState(
+        session
+          ? { status: 'signedIn', account: await openAccount(this.adapters, session) }
+          : { status: 'signedOut' },
+      );
+    } catch (error) {
+      this.setState({ status: 'failed', error });
+    }
   }
 
   private async startSession(email: string, response: SessionResponse): Promise<void> {
