@@ -1,9 +1,13 @@
 import { InMemoryDisk } from '@mastrino/dev/adapters/attachments/InMemoryDisk';
 import { InMemoryFileStore } from '@mastrino/dev/adapters/attachments/InMemoryFileStore';
-import { Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { createFileStore, type FileStore } from './fileStore';
 
-// jest-expo gives expo-file-system an in-memory native module.
+// jest-expo gives expo-file-system an in-memory native module, which its legacy API lacks.
+jest.mock('expo-file-system/legacy', () => ({ readDirectoryAsync: jest.fn() }));
+jest.mocked(readDirectoryAsync).mockImplementation(async (uri) => new Directory(uri).info().files);
+
 describe.each<[string, FileStore]>([
   ['the real file store', createFileStore(Paths.document)],
   ['the in-memory file store', new InMemoryFileStore(new InMemoryDisk(), 'file:///documents')],

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 export interface ChunkReader {
   /** Resolves with an empty array at the end of the file. */
@@ -66,12 +67,11 @@ export function createFileStore(root: Directory): FileStore {
         return file.exists ? file.size : undefined;
       }),
 
-    listDirectory: (path) =>
-      runAsPromise(() => {
-        const directory = new Directory(root, path);
-        // Unlike `list`, `info` creates no native object for each of thousands of files.
-        return directory.exists ? (directory.info().files ?? []) : [];
-      }),
+    async listDirectory(path) {
+      const directory = new Directory(root, path);
+      // `list` and `info` block the JavaScript thread while they visit each of thousands of files.
+      return directory.exists ? await readDirectoryAsync(directory.uri) : [];
+    },
 
     deletePath: (path) =>
       runAsPromise(() => {
