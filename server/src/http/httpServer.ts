@@ -3,8 +3,8 @@ import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { MINUTE_MS } from '../time';
 
-/** A 20 MB upload takes 11 minutes at 256 kbit/s. */
-const REQUEST_TIMEOUT_MS = 20 * MINUTE_MS;
+/** The app allows a 20 MB upload 22 minutes, at 128 kbit/s. */
+const REQUEST_TIMEOUT_MS = 25 * MINUTE_MS;
 /** Above the idle timeout of common proxies, which would otherwise reuse a closing connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
