@@ -47,6 +47,10 @@ const discountField = z.custom<DiscountValues>().transform((discount, context) =
     : reportIssue(context, result.errorCode, discount.type);
 });
 
+function usesJobRate(labourEntries: readonly LabourEntryContent[]): boolean {
+  return labourEntries.some((entry) => entry.rateCents === undefined);
+}
+
 export const jobFormSchema = z
   .object({
     clientId: z
@@ -64,8 +68,8 @@ export const jobFormSchema = z
     attachments: z.custom<AttachmentContent[]>(),
   })
   .transform(({ rate, discount, ...fields }, context): JobContent => {
-    const needsRate = fields.labourEntries.some((entry) => entry.rateCents === undefined);
-    if (rate === undefined && needsRate) return reportIssue(context, 'rateRequired', 'rate');
+    if (rate === undefined && usesJobRate(fields.labourEntries))
+      return reportIssue(context, 'rateRequired', 'rate');
     return { ...fields, ...discount, rateCents: rate ?? 0 };
   });
 
@@ -76,7 +80,7 @@ export function createJobFormValues(
   { rateCents, discountType, discountValue, ...content }: JobContent,
   formatters: Formatters,
 ): JobFormValues {
-  const hasRate = rateCents > 0 || content.labourEntries.length > 0;
+  const hasRate = rateCents > 0 || usesJobRate(content.labourEntries);
   return {
     ...content,
     description: content.description ?? '',
