@@ -1,4 +1,5 @@
 import {
+  buildClient,
   buildJob,
   buildLabourEntry,
   buildMaterialLine,
@@ -110,4 +111,10 @@ describe('saveJob', () => {
     await editJob(database, 'job-1', { title: 'Renamed' });
     expect(database.getTables().job.get('job-1')?.totals.total).toBe(4000);
   });
+});
+
+it('restores the deleted client of a saved job', async () => {
+  const { database } = await openTestDatabase({ client: [buildClient({ deleted: true })] });
+  await editJob(database, 'job-1', {});
+  expect(database.getTables().client.get('client-1')?.deleted).toBe(false);
 });

@@ -52,6 +52,12 @@ function saveJobRecord(transaction: Transaction, jobId: string, edit: FormEdit<J
   editRecord(transaction, 'job', { ...job, month: getMonthOfDate(job.date), deleted: false });
 }
 
+/** A client without saved jobs can be deleted while a draft or an open editor refers to it. */
+function restoreDeletedClient(transaction: Transaction, clientId: string): void {
+  const client = transaction.getRow('client', clientId);
+  if (client?.deleted) editRecord(transaction, 'client', { ...client, deleted: false });
+}
+
 /** Writes the children that were added, changed or removed, and no others. */
 function saveChildRecords(
   transaction: Transaction,
@@ -106,6 +112,7 @@ export function saveJob(
       attachments: groupAttachmentsByJob(transaction.initialTables.attachment).get(jobId) ?? [],
     };
 
+    restoreDeletedClient(transaction, edited.clientId);
     saveJobRecord(transaction, jobId, edit);
     for (const [entity, listName] of CHILD_LISTS) {
       saveChildRecords(transaction, {
