@@ -4,6 +4,7 @@ describe('parseDuration', () => {
   it.each([
     '1,5',
     '1.5',
+    '1,50',
     '1:30',
     '01:30',
     '1h30',
@@ -27,7 +28,9 @@ describe('parseDuration', () => {
     ['0:00', 'durationZero'],
     ['90', 'durationTooLong'],
     ['1441 min', 'durationTooLong'],
-    ['1,33', 'durationFractionalMinutes'],
+    ['1,30', 'durationAmbiguous'],
+    ['2.45 ore', 'durationAmbiguous'],
+    ['1,67', 'durationFractionalMinutes'],
     ['1:5', 'durationFormat'],
     ['1:75', 'durationFormat'],
     ['-1', 'durationFormat'],

@@ -14,6 +14,16 @@ const HOURS_AND_MINUTES = new RegExp(
 const HOURS_ONLY = new RegExp(`^${NUMBER} ?${HOUR_UNIT}?$`);
 const MINUTES_ONLY = new RegExp(`^${NUMBER} ?${MINUTE_UNIT}$`);
 
+/** With two decimals, "2,30" is written for both 2:30 and 2.3 hours; "2,25" and "2,50" are decimals. */
+export function resemblesClockMinutes(hundredths: number): boolean {
+  return hundredths < 60 && hundredths % 25 !== 0;
+}
+
+function isAmbiguousHourText(text: string): boolean {
+  const decimals = HOURS_ONLY.exec(text)?.[1]?.split(/[.,]/)[1];
+  return decimals?.length === 2 && resemblesClockMinutes(Number(decimals));
+}
+
 function readExactMinutes(text: string): Big | undefined {
   const [, hours, minutes] = CLOCK_FORMAT.exec(text) ?? HOURS_AND_MINUTES.exec(text) ?? [];
   if (hours && minutes) return Big(hours).times(60).plus(minutes);
@@ -29,6 +39,7 @@ function readExactMinutes(text: string): Big | undefined {
 export function parseDuration(text: string): ParseResult<number> {
   const normalizedText = text.trim().toLowerCase().replace(/\s+/g, ' ');
   if (normalizedText === '') return rejectInput('required');
+  if (isAmbiguousHourText(normalizedText)) return rejectInput('durationAmbiguous');
 
   const minutes = readExactMinutes(normalizedText);
   if (!minutes) return rejectInput('durationFormat');

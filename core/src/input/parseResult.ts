@@ -15,6 +15,7 @@ export type InputErrorCode =
   | 'durationFormat'
   | 'durationZero'
   | 'durationTooLong'
+  | 'durationAmbiguous'
   | 'durationFractionalMinutes'
   | 'vatNumberFormat'
   | 'taxCodeFormat'

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { resemblesClockMinutes } from '../../input/duration';
 import type { Cursor } from '../Cursor';
 import type { SpokenNumber } from '../numbers/spokenNumber';
 import { isAttached } from '../tokenizer';
@@ -13,11 +14,8 @@ function convertToMinutes(hours: number): number {
   return Number.isInteger(hours) ? hours * 60 : Big(hours).times(60).toNumber();
 }
 
-/** "2,30 ore" is written for both 2 h 30 min and 2.3 hours; "2,25" and "2,50" are decimals. */
 function isAmbiguousHourCount(number: SpokenNumber | undefined): boolean {
-  if (number?.decimalCount !== 2) return false;
-  const hundredths = Math.round(number.value * 100) % 100;
-  return hundredths < 60 && hundredths % 25 !== 0;
+  return number?.decimalCount === 2 && resemblesClockMinutes(Math.round(number.value * 100) % 100);
 }
 
 /** "di viaggio", "testing". */
