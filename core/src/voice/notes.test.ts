@@ -37,6 +37,12 @@ describe.each([
       '2 hours away',
       'senza corrente da 3 ore',
       'sconto 2 ore',
+      "pausa pranzo un'ora",
+      "pausa pranzo di un'ora",
+      "un'ora per il pranzo",
+      'pausa caffè 15 minuti',
+      'timer impostato a 3 minuti',
+      'timer set to 3 minutes',
     ],
   ],
   [
