@@ -8,14 +8,21 @@ export function sanitizeText(text: string): string {
     .trim();
 }
 
-/** Folds letter case, accents, apostrophes, decimal marks and spacing, for comparing and searching. */
-export function normalizeSearchText(text: string): string {
+/** Folds letter case, accents and the shape of apostrophes. */
+export function foldLetters(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[‘’]/g, "'")
-    .replace(/,/g, '.')
-    .replace(/\s+/g, ' ')
-    .trim()
     .toLowerCase();
+}
+
+/** For comparing and searching. Apostrophes are removed, since people type them for accents too. */
+export function normalizeSearchText(text: string): string {
+  return foldLetters(text)
+    .replaceAll("'", '')
+    .replaceAll(',', '.')
+    .replaceAll('×', 'x')
+    .replace(/\s+/g, ' ')
+    .trim();
 }

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../input/text';
+import { foldLetters } from '../input/text';
 import { findLexiconEntry, type Expression, type LexiconEntry } from './vocabulary/lexicon';
 import type { Term } from './vocabulary/types';
 
@@ -39,7 +39,7 @@ function splitChunk(chunk: string): string[] {
 }
 
 function createToken(kind: Token['kind'], text: string, startOffset: number): Token {
-  const key = kind === 'word' ? normalizeSearchText(text) : text;
+  const key = kind === 'word' ? foldLetters(text) : text;
   const endOffset = startOffset + text.length;
   return { kind, key, startOffset, endOffset, lexiconEntry: findLexiconEntry(key) };
 }

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../input/text';
+import { foldLetters } from '../../input/text';
 import { ENGLISH } from './english';
 import { ITALIAN } from './italian';
 import { SYMBOLS } from './symbols';
@@ -23,7 +23,7 @@ const EXPRESSION_KEY = /[a-z\d²³°]+(?:\/\d)?'?|\S/g;
 
 function parseExpressions(term: Term, list: string, unitSymbol?: string) {
   return list.split(',').map((text) => {
-    const keys: string[] = normalizeSearchText(text).match(EXPRESSION_KEY) ?? [];
+    const keys: string[] = foldLetters(text).match(EXPRESSION_KEY) ?? [];
     return { term, keys, unitSymbol };
   });
 }
