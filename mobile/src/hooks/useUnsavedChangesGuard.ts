@@ -10,7 +10,7 @@ import { useAsyncAction } from './useAsyncAction';
  */
 export function useUnsavedChangesGuard(
   hasUnsavedChanges: boolean,
-  onDiscard?: () => Promise<void>,
+  onDiscard?: () => void | Promise<void>,
 ) {
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);

@@ -40,7 +40,7 @@ export function VoiceFooter({ voiceEntry }: { voiceEntry: VoiceEntryController }
           <ActionButton
             variant="tonal"
             label={t('common.discard')}
-            onPress={voiceEntry.leaveScreen}
+            onPress={voiceEntry.discardChanges}
             style={styles.fill}
           />
           <ActionButton

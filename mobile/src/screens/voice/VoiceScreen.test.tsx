@@ -75,6 +75,21 @@ describe('leaving', () => {
     expect(getField(TEXT_LABEL)).toHaveDisplayValue('2 ore');
   });
 
+  it.each([[['Discard']], [['Back', 'Discard']], [['Apply']]])(
+    'leaves no recognized text in the notes after %j',
+    async (labels) => {
+      await pressElements(...labels);
+      expect(getField('Notes')).toHaveDisplayValue('');
+    },
+  );
+
+  it("keeps the text in the draft's notes when the app is killed", async () => {
+    await advanceTime(1000);
+    await app.restartApp();
+    await pressElements('Continue');
+    expect(getField('Notes')).toHaveDisplayValue('2 ore');
+  });
+
   it('makes the editor dirty on Apply', async () => {
     await pressElements('Apply', 'Back', 'Keep editing');
     expect(screen.getByTestId('job-total')).toHaveTextContent('€140.00');

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { JobForm } from '../../forms/jobForm';
 import { setFieldValue } from '../../forms/setFieldValue';
 import { useAdapters } from '../../hooks/useAdapters';
@@ -6,6 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useSettings, useTable } from '../../hooks/useTables';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { appendNote } from '../../services/voice/listChanges';
 import { VOICE_FIELD_NAMES } from '../../services/voice/voiceChange';
 import {
   createVoiceDraft,
@@ -26,7 +27,8 @@ export function useVoiceEntry(form: JobForm) {
   // The editor is covered by this screen, so its values cannot change.
   const [originalValues] = useState(() => form.getValues());
   const [draft, setDraft] = useState(createVoiceDraft);
-  const allowLeaving = useUnsavedChangesGuard(draft.text.trim() !== '');
+  const trimmedText = draft.text.trim();
+  const allowLeaving = useUnsavedChangesGuard(trimmedText !== '', restoreNotes);
   const goBack = useGoBack();
   const preview = buildVoicePreview(draft, {
     values: originalValues,
@@ -34,6 +36,16 @@ export function useVoiceEntry(form: JobForm) {
     defaultMarkupPct,
     formatters,
   });
+
+  // Until the screen is left, the notes hold the text, so that the editor's draft stores it.
+  useEffect(() => {
+    const { notes } = originalValues;
+    setFieldValue(form, 'notes', trimmedText === '' ? notes : appendNote(notes, trimmedText));
+  }, [form, originalValues, trimmedText]);
+
+  function restoreNotes() {
+    setFieldValue(form, 'notes', originalValues.notes);
+  }
 
   const setText = useCallback(
     (text: string) => setDraft((current) => updateDraftText(current, text, createId)),
@@ -49,7 +61,13 @@ export function useVoiceEntry(form: JobForm) {
     goBack();
   }
 
+  function discardChanges() {
+    restoreNotes();
+    leaveScreen();
+  }
+
   function applyChanges() {
+    restoreNotes();
     for (const name of VOICE_FIELD_NAMES) {
       const value = preview.values[name];
       if (value !== originalValues[name]) setFieldValue(form, name, value);
@@ -57,5 +75,5 @@ export function useVoiceEntry(form: JobForm) {
     leaveScreen();
   }
 
-  return { draft, originalValues, preview, setText, setChoice, applyChanges, leaveScreen };
+  return { draft, originalValues, preview, setText, setChoice, applyChanges, discardChanges };
 }
