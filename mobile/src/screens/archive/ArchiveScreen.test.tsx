@@ -50,6 +50,25 @@ it('shares a job without the other jobs of its summary', async () => {
   expect(adapters.pdfPrinter.printedMarkup.join().match(/Repair \d/g)).toEqual(['Repair 1']);
 });
 
+describe('sharing a completed job that was never sent', () => {
+  const records = { ...buildSummaryRecords(2, { status: 'completed' }), summary: [] };
+
+  it('archives it in a summary of its own', async () => {
+    const { getAccount } = await renderApp({ records });
+    await sharePdf(JOB_MENU);
+    expect([...getAccount().database.getTables().summary.values()]).toMatchObject([
+      { status: 'archived', sentJobIds: ['job-1'], grandTotalCents: 6000 },
+    ]);
+  });
+
+  it('changes no record if the share is cancelled', async () => {
+    const { adapters, getAccount } = await renderApp({ records });
+    adapters.shareSheet.outcome = 'cancelled';
+    await sharePdf(JOB_MENU);
+    expect(listQueuedIds(getAccount().database)).toEqual([]);
+  });
+});
+
 it('opens a reopened summary', async () => {
   await renderApp({ records: buildArchivedRecords() });
   await pressElements(...SUMMARY_MENU, 'Reopen');

@@ -2,15 +2,17 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
+import { useAdapters } from '../../hooks/useAdapters';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useProGuard } from '../../hooks/useProGuard';
-import { prepareJobShare } from '../../services/archive/jobShare';
+import { completeJobShare, prepareJobShare } from '../../services/archive/jobShare';
 import type { ExportFormat } from '../../services/exports/exportFormats';
 import { reopenJob } from '../../services/jobs/jobLifecycle';
 import { reopenSummary } from '../../services/summaries/summaryLifecycle';
 import { requestConfirmation } from '../../stores/confirmationStore';
 import type { LocalJob } from '../../stores/recordStore';
 import { useDocumentShare } from '../exports/useDocumentShare';
+import { archiveIfSent } from '../summaries/archiveIfSent';
 import { useSummaryShare } from '../summaries/useSummaryShare';
 import { isSummaryItem, type ArchiveItem } from './useArchive';
 
@@ -19,20 +21,25 @@ export type ArchiveActions = ReturnType<typeof useArchiveActions>;
 export function useArchiveActions() {
   const { t } = useTranslation();
   const { database } = useAccount();
+  const { createId } = useAdapters();
   const runWithPro = useProGuard();
   const summaryShare = useSummaryShare();
   const jobShare = useDocumentShare();
 
   const jobSharing = useAsyncAction(async (job: LocalJob, format: ExportFormat) => {
-    const { snapshot, mayDifferFromSent } = await prepareJobShare(database, job);
+    const share = await prepareJobShare(database, job);
     const isConfirmed =
-      !mayDifferFromSent ||
+      !share.mayDifferFromSent ||
       (await requestConfirmation({
         title: t('summaries.changedSinceSent'),
         message: t('archive.changedJobMessage'),
         confirmLabel: t('summaries.alreadySent.confirm'),
       }));
-    if (isConfirmed) await jobShare.shareDocument(snapshot, format);
+    if (!isConfirmed) return;
+
+    const outcome = await jobShare.shareDocument(share.snapshot, format);
+    if (share.isFirstShare)
+      await archiveIfSent(outcome, () => completeJobShare(database, share, createId()));
   });
 
   // The Archive no longer lists a reopened item, so the app navigates to its screen.

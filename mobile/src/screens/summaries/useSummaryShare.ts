@@ -1,6 +1,5 @@
 import type { Job } from '@mastrino/core';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -10,6 +9,7 @@ import type { ExportFormat } from '../../services/exports/exportFormats';
 import { completeSummaryShare, prepareSummaryShare } from '../../services/summaries/summaryShare';
 import { requestConfirmation } from '../../stores/confirmationStore';
 import { useDocumentShare } from '../exports/useDocumentShare';
+import { archiveIfSent } from './archiveIfSent';
 
 const MAX_NAMED_JOB_COUNT = 50;
 
@@ -34,27 +34,14 @@ export function useSummaryShare() {
     });
   }
 
-  function confirmSent(): Promise<boolean> {
-    return requestConfirmation({
-      title: t('summaries.confirmSent.title'),
-      message: t('summaries.confirmSent.message'),
-      confirmLabel: t('summaries.confirmSent.confirm'),
-      cancelLabel: t('summaries.confirmSent.cancel'),
-      isDismissable: false,
-    });
-  }
-
   const sharing = useAsyncAction(async (summaryId: string, format: ExportFormat) => {
     const share = await prepareSummaryShare(database, summaryId);
     const { alreadySentJobs } = share;
     if (alreadySentJobs.length > 0 && !(await confirmSendingAgain(alreadySentJobs))) return;
 
     const outcome = await shareDocument(share.snapshot, format);
-    if (share.isArchived || outcome === 'cancelled') return;
-    if (outcome === 'unknown' && !(await confirmSent())) return;
-
-    const isArchived = await completeSummaryShare(database, share);
-    showToast(t(isArchived ? 'summaries.archived' : 'summaries.changedDuringShare'));
+    if (!share.isArchived)
+      await archiveIfSent(outcome, () => completeSummaryShare(database, share));
   });
 
   return {

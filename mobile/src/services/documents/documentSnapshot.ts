@@ -19,6 +19,8 @@ export interface DocumentSnapshot {
   period: MonthRange;
   /** Set for a copy of a sent document. Any other is issued when it is written. */
   issuedAt?: number;
+  /** Set when a job is shared on its own. The file is then named after the job. */
+  isJobShare?: boolean;
   /** Oldest first. */
   jobs: JobDetails[];
 }

@@ -15,6 +15,12 @@ it('names a document after its client and period', () => {
   expect(getDocumentStem(snapshot, locale)).toBe('Work summary - Bar Centrale - 2026-11_2027-01');
 });
 
+it('names the document of a job that is shared on its own after the job', () => {
+  expect(getDocumentStem(buildSnapshot({ isJobShare: true }), locale)).toBe(
+    'Work summary - Bar Centrale - 2027-01-08 Counter sockets',
+  );
+});
+
 it.each([
   ['IMG_1.JPEG', 'image/jpeg', '2027-01-08 Counter sockets - IMG_1.jpg'],
   ['Quote 12.2026', 'application/pdf', '2027-01-08 Counter sockets - Quote 12.2026.pdf'],

@@ -33,23 +33,30 @@ function getClientSegment({ client }: DocumentSnapshot, { t }: DocumentLocale): 
   return sanitizeSegment(client.name ?? '') || t('common.client');
 }
 
+/** "2027-01-08 Counter sockets" */
+function getJobSegment({ date, title }: JobDetails, { t }: DocumentLocale): string {
+  return `${date} ${sanitizeSegment(title) || t('common.untitledJob')}`;
+}
+
 /** "Work summary - Bar Centrale - 2027-01" */
 export function getDocumentStem(
   snapshot: DocumentSnapshot,
   locale: DocumentLocale,
   clientSegment = getClientSegment(snapshot, locale),
 ): string {
-  return `${locale.t('documents.title')} - ${clientSegment} - ${formatPeriodSegment(snapshot.period)}`;
+  const job = snapshot.isJobShare ? snapshot.jobs[0] : undefined;
+  const scopeSegment = job ? getJobSegment(job, locale) : formatPeriodSegment(snapshot.period);
+  return `${locale.t('documents.title')} - ${clientSegment} - ${scopeSegment}`;
 }
 
 /** Names each file "2027-01-08 Counter sockets - photo.jpg". */
 function planAttachmentFiles(
   { jobs }: DocumentSnapshot,
-  { t }: DocumentLocale,
+  locale: DocumentLocale,
 ): PackagedAttachment[] {
   const allocateName = createNameAllocator();
   return jobs.flatMap((job) => {
-    const jobSegment = `${job.date} ${sanitizeSegment(job.title) || t('common.untitledJob')}`;
+    const jobSegment = getJobSegment(job, locale);
     return job.attachments.map((attachment) => {
       const name = sanitizeSegment(attachment.fileName.replace(/\.[a-z][a-z\d]{1,3}$/i, ''));
       const stem = name ? `${jobSegment} - ${name}` : jobSegment;

@@ -46,7 +46,7 @@ export async function prepareSummaryShare(
  */
 export async function completeSummaryShare(
   database: LocalDatabase,
-  { summaryId, snapshot }: PreparedShare,
+  { summaryId, snapshot }: Pick<PreparedShare, 'summaryId' | 'snapshot'>,
 ): Promise<boolean> {
   await database.runTransaction((transaction) => {
     const summary = getSummary(transaction, summaryId);
