@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { SummaryDetails } from '../../services/summaries/summaryDetails';
+import { OmittedJobsNotice } from './OmittedJobsNotice';
 import { useSummaryActions } from './useSummaryActions';
 
 /** Says how the summary differs from what the client received, or what it still lacks. */
@@ -20,7 +21,8 @@ export function SummaryNotice({ details }: { details: SummaryDetails }) {
   }
   if (details.isChangedSinceSent)
     return <Notice tone="warning" icon={TriangleAlert} message={t('summaries.changedSinceSent')} />;
-  if (summary.status === 'archived' || summary.lastSharedAt === undefined) return null;
+  if (summary.status === 'archived') return null;
+  if (summary.lastSharedAt === undefined) return <OmittedJobsNotice summary={summary} />;
 
   const date = formatShortDate(summary.lastSharedAt);
   return details.isContentAsSent ? (

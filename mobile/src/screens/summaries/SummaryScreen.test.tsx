@@ -30,6 +30,17 @@ function expectSummary(status: string, total: string) {
 }
 
 describe('an open summary', () => {
+  it('counts the jobs of its period that are in no summary', async () => {
+    const { pullRecords } = await openSummary();
+    await act(() =>
+      pullRecords({
+        job: [buildJob({ id: 'job-3' }), buildJob({ id: 'job-4' })],
+        summary: [buildSummary({ id: 'summary-2', jobIds: ['job-4'] })],
+      }),
+    );
+    expect(screen.getByText('1 unsent job of this period is not included')).toBeOnTheScreen();
+  });
+
   it("shows each job's lines and discount", async () => {
     await openSummary({
       ...buildSummaryRecords(1, { discountType: 'percent', discountValue: 10 }),

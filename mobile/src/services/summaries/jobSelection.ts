@@ -1,13 +1,14 @@
 // The rules for choosing a summary's jobs.
+import type { Summary } from '@mastrino/core';
 import { union } from 'es-toolkit/array';
-import type { LocalJob, Table } from '../../stores/recordStore';
+import type { LocalJob, Table, Tables } from '../../stores/recordStore';
 import {
   compareJobsNewestFirst,
   groupJobsByClient,
   listClientJobsInRange,
 } from '../../stores/selectors';
 import { extendRangeToJobs, isMonthInRange, type MonthRange } from '../../utils/monthRanges';
-import type { BillingConflict } from './billingConflicts';
+import { findBillingConflicts, type BillingConflict } from './billingConflicts';
 import type { SummaryFields } from './summaryLifecycle';
 
 export const JOB_GROUP_NAMES = ['open', 'completed', 'sent'] as const;
@@ -87,4 +88,16 @@ export function groupSelectableJobs(
     else if (job.status !== 'archived' && !conflicts.has(job.id)) unsentJobsOutsideRange.push(job);
   }
   return { groups, selectedJobIds, selectedJobs, unsentJobsOutsideRange };
+}
+
+/** The client's unsent jobs in the summary's months that no summary holds. */
+export function listOmittedJobs(
+  summary: Summary,
+  tables: Pick<Tables, 'job' | 'summary'>,
+): LocalJob[] {
+  const includedJobIds = new Set(summary.jobIds);
+  const conflicts = findBillingConflicts(tables, summary.clientId, summary.id);
+  return listClientJobsInRange(tables.job, summary.clientId, summary).filter(
+    (job) => !includedJobIds.has(job.id) && !conflicts.has(job.id),
+  );
 }
