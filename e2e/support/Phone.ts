@@ -68,6 +68,11 @@ export class Phone {
     for (const text of texts) await this.findElement(text).click();
   }
 
+  /** Taps the element's position twice, with time for the screen to change in between. */
+  async doubleTapElement(text: string): Promise<void> {
+    await this.findElement(text).dblclick({ delay: 50 });
+  }
+
   /** Opens the preview's panel, taps each control in turn, and closes it. */
   tapPanelControls(...labels: string[]): Promise<void> {
     return this.tapElements('Preview panel', ...labels, 'Preview panel');

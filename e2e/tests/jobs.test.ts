@@ -4,7 +4,7 @@ import {
   buildLabourEntry,
   buildPriceListItem,
 } from '@mastrino/core/testing';
-import { getLocalDate } from '@mastrino/mobile/src/utils/calendar';
+import { getCurrentMonth, getLocalDate } from '@mastrino/mobile/src/utils/calendar';
 import type { Locator } from 'playwright-core';
 import { addLabour, addMaterial, confirmLine, startJobForNewClient } from '../support/jobSteps';
 import { SMALL_VIEWPORT, type Phone } from '../support/Phone';
@@ -178,4 +178,25 @@ it('lists the jobs of one day with the latest first', async () => {
   }
   const clientNames = await phone.page.getByRole('heading', { name: /^Client/ }).allInnerTexts();
   expect(clientNames).toEqual(['Client 4', 'Client 3', 'Client 2', 'Client 1']);
+});
+
+describe('a double tap leaves the editor open', () => {
+  it.each([
+    ['New job', ['Clients', 'Bar Centrale']],
+    ['Reopen', ['Counter sockets']],
+  ])('on %s, where Save then appears', async (label, steps) => {
+    const phone = await environment.openPhone(
+      await environment.createAccount([
+        { entity: 'client', record: buildClient() },
+        {
+          entity: 'job',
+          record: buildJob({ status: 'archived', date: getLocalDate(), month: getCurrentMonth() }),
+        },
+      ]),
+    );
+    await phone.tapElements(...steps);
+    await phone.doubleTapElement(label);
+    await phone.tapElements('+1 h');
+    expect(await phone.readTextById('job-total')).toBe('€40.00');
+  });
 });

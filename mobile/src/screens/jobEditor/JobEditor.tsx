@@ -6,6 +6,7 @@ import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { ActionButton } from '../../components/ActionButton';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { Notice } from '../../components/Notice';
@@ -51,6 +52,7 @@ export function JobEditor({ initialState }: { initialState: InitialEditorState }
               onPress={editor.saveJob}
             />
           )}
+          <DoubleTapGuard key={status} />
         </TotalsBreakdown>
       }
     >

@@ -1,4 +1,5 @@
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { useColors } from '../../theme';
 import { PaywallHost } from '../pro/PaywallHost';
 
@@ -42,7 +43,13 @@ export function RootStack({ isSignedIn }: { isSignedIn: boolean }) {
           <Stack.Screen name="sign-in" />
         </Stack.Protected>
       </Stack>
+      <NavigationTapGuard />
       {isSignedIn && <PaywallHost />}
     </>
   );
+}
+
+/** Most screens have their main button in the same corner. */
+function NavigationTapGuard() {
+  return <DoubleTapGuard key={usePathname()} />;
 }
