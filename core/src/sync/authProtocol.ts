@@ -7,7 +7,7 @@ export const RESET_CODE_LENGTH = 8;
 export const RESET_CODE_LIFETIME_MINUTES = 15;
 
 /** Accepts any letter case and surrounding spaces. */
-export const accountEmailSchema = z.string().trim().toLowerCase().pipe(emailSchema);
+const accountEmailSchema = z.string().trim().toLowerCase().pipe(emailSchema);
 
 export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 

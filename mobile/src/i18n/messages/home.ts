@@ -14,9 +14,9 @@ export const homeMessages = defineMessages({
     draft: 'Not saved yet: {{name}}',
     continueDraft: 'Continue',
     unreadableData_one:
-      '{{count}} item on this phone cannot be read. It has been kept, and its cloud copy is unaffected.',
+      '{{count}} item on this phone cannot be read. To get its cloud copy back, sync your other work and then reinstall the app.',
     unreadableData_other:
-      '{{count}} items on this phone cannot be read. They have been kept, and their cloud copies are unaffected.',
+      '{{count}} items on this phone cannot be read. To get their cloud copies back, sync your other work and then reinstall the app.',
   },
   it: {
     workValue: 'Valore del lavoro',
@@ -31,8 +31,8 @@ export const homeMessages = defineMessages({
     draft: 'Non ancora salvato: {{name}}',
     continueDraft: 'Riprendi',
     unreadableData_one:
-      '{{count}} elemento su questo telefono non è leggibile. È stato conservato e la copia nel cloud è intatta.',
+      '{{count}} elemento su questo telefono non è leggibile. Per riavere la copia nel cloud, sincronizza il resto e poi reinstalla l’app.',
     unreadableData_other:
-      '{{count}} elementi su questo telefono non sono leggibili. Sono stati conservati e le copie nel cloud sono intatte.',
+      '{{count}} elementi su questo telefono non sono leggibili. Per riavere le copie nel cloud, sincronizza il resto e poi reinstalla l’app.',
   },
 });
