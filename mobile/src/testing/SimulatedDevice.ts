@@ -55,7 +55,10 @@ export class SimulatedDevice {
   }
 }
 
-/** Three rounds carry every change, and the restorations and merges that it causes, to every device. */
+/** Enough to carry every change, and the restorations and merges that it causes, to every device. */
+const SYNC_ROUND_COUNT = 5;
+
 export async function syncDevices(...devices: SimulatedDevice[]): Promise<void> {
-  for (const device of [...devices, ...devices, ...devices]) await device.runSync();
+  for (let roundIndex = 0; roundIndex < SYNC_ROUND_COUNT; roundIndex++)
+    for (const device of devices) await device.runSync();
 }

@@ -10,7 +10,10 @@ export function assertJobIsEditable(job: Job | undefined): void {
   if (job?.status === 'archived') throw new UserError('jobEditor.archivedNotice');
 }
 
-/** Skips the jobs that are deleted, unknown or already have `status`. */
+/**
+ * Skips deleted and unknown jobs. One that already has `status` is written too, because another
+ * device may hold an earlier change of status.
+ */
 export async function setJobStatuses(
   transaction: Transaction,
   jobIds: readonly string[],
@@ -19,7 +22,7 @@ export async function setJobStatuses(
   await transaction.loadJobLines(jobIds);
   for (const jobId of jobIds) {
     const job = transaction.getRow('job', jobId);
-    if (!job || job.deleted || job.status === status) continue;
+    if (!job || job.deleted) continue;
     const statusUpdatedAt = getNextUpdatedAt(transaction.now, job.statusUpdatedAt);
     amendJob(transaction, { ...job, status, statusUpdatedAt });
   }

@@ -10,19 +10,11 @@ import {
 import type { Transaction } from '../../repositories/Transaction';
 import { groupAttachmentsByJob } from '../../stores/selectors';
 import { groupByKey } from '../../utils/collections';
+import { mergeJobStatus } from './mergeJobStatus';
 
 function getAffectedJobId({ entity, record }: RecordChange): string | undefined {
   if (entity === 'job') return record.id;
   return 'jobId' in record ? record.jobId : undefined;
-}
-
-/** Gives the newer copy of a job the status of the older one, if that status was set later. */
-function mergeJobStatus(transaction: Transaction, deviceCopy: Job, serverCopy: Job): void {
-  const [newerCopy, { status, statusUpdatedAt = 0 }] = isDeviceCopyNewer(deviceCopy, serverCopy)
-    ? [deviceCopy, serverCopy]
-    : [serverCopy, deviceCopy];
-  if (!newerCopy.deleted && statusUpdatedAt > (newerCopy.statusUpdatedAt ?? 0))
-    amendJob(transaction, { ...newerCopy, status, statusUpdatedAt });
 }
 
 function applyChange(transaction: Transaction, change: RecordChange): void {
@@ -38,8 +30,10 @@ function applyChange(transaction: Transaction, change: RecordChange): void {
     const { id, remoteKey } = change.record;
     transaction.putRow('attachment', id, { ...change.record, ...deviceCopy, remoteKey });
   }
-  if (deviceCopy && change.entity === 'job')
-    mergeJobStatus(transaction, deviceCopy as Job, change.record);
+
+  const mergedJob =
+    deviceCopy && change.entity === 'job' && mergeJobStatus(deviceCopy as Job, change.record);
+  if (mergedJob) amendJob(transaction, mergedJob);
 }
 
 /** Restores a deleted job that has a line or attachment newer than its tombstone. */

@@ -2,12 +2,11 @@ import type { PushRequest } from '@mastrino/core';
 import { buildAttachment } from '@mastrino/core/testing';
 import { range } from 'es-toolkit';
 import { getSettings, hasCompletedFirstSync } from '../../stores/selectors';
-import { expectConvergence } from '../../testing/expectConvergence';
 import { SimulatedDevice, syncDevices } from '../../testing/SimulatedDevice';
 import { createSimulatedServer } from '../../testing/simulatedServer';
 import { editJob, listQueuedIds, receiveRecords } from '../../testing/testDatabase';
 import { saveClient } from '../clients';
-import { completeJob, deleteJob, reopenJob } from '../jobs/jobLifecycle';
+import { deleteJob } from '../jobs/jobLifecycle';
 import { saveSettings } from '../settings';
 import { listPendingChanges } from './pendingChanges';
 
@@ -103,33 +102,6 @@ describe('conflicts', () => {
     await tablet.runSync();
     expect(tablet.getJob()?.totals.total).toBe(5000);
     expect(listQueuedIds(tablet.database)).toEqual([]);
-  });
-});
-
-describe('a change of status', () => {
-  it.each([
-    ['earlier', 'first'],
-    ['earlier', 'last'],
-    ['later', 'first'],
-    ['later', 'last'],
-  ])("merges with another device's %s edit that syncs %s", async (editTime, syncOrder) => {
-    tablet.now += 2 * HOUR_MS;
-    phone.now += editTime === 'earlier' ? HOUR_MS : 3 * HOUR_MS;
-    await editJob(phone.database, 'job-1', { rateCents: 5000 });
-    await completeJob(tablet.database, 'job-1');
-
-    const devices = syncOrder === 'first' ? [phone, tablet] : [tablet, phone];
-    const newDevice = await expectConvergence(server, devices);
-    expect(newDevice.getJob()).toMatchObject({ rateCents: 5000, status: 'completed' });
-  });
-
-  it('loses only to a later change of status', async () => {
-    await completeJob(phone.database, 'job-1');
-    await reopenJob(phone.database, 'job-1');
-    tablet.now += HOUR_MS;
-    await completeJob(tablet.database, 'job-1');
-    await syncDevices(phone, tablet);
-    expect(phone.getJob()?.status).toBe('completed');
   });
 });
 

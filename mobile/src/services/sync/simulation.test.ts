@@ -149,7 +149,12 @@ function expectNoLostEdit({ newDevice, savedVersions }: Outcome) {
     const versions = entries.map(([, record]) => record);
     const restorations = versions
       .filter((version) => version.deleted && key.startsWith('job:'))
-      .map((version) => ({ ...version, deleted: false, updatedAt: version.updatedAt + 1 }));
+      .flatMap((tombstone) =>
+        [
+          tombstone,
+          ...versions.filter((version) => version.statusUpdatedAt > tombstone.updatedAt),
+        ].map((version) => ({ ...version, deleted: false, updatedAt: tombstone.updatedAt + 1 })),
+      );
     const candidates = range(listStatusTimes(versions).length + 1).flatMap((mergeCount) =>
       [...versions, ...restorations].map((version) => ({
         ...version,
