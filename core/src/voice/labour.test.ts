@@ -116,6 +116,15 @@ describe.each<[string, SentenceCase[]]>([
     [
       ['2 ore dopo pranzo', withLabour(120), withNotes('dopo pranzo')],
       ['3 hours before lunch', withLabour(180), withNotes('before lunch')],
+      ['dopo pranzo 3 ore', withLabour(180), withNotes('dopo pranzo')],
+      ['after lunch 3 hours', withLabour(180), withNotes('after lunch')],
+    ],
+  ],
+  [
+    'hours after words that resemble a break or a setting',
+    [
+      ['sala da pranzo 6 ore', withLabour(360), withNotes('sala da pranzo')],
+      ['caldaia regolata 1 ora', withLabour(60), withNotes('caldaia regolata')],
     ],
   ],
   [

@@ -21,10 +21,12 @@ const KEYWORD_TERMS: Term[] = ['rate', 'discount', 'markup'];
 const WORK_TERMS: Term[] = ['speaker', 'labour', 'labourKind', 'workVerb', 'serviceVerb'];
 const NOT_HOURLY_TERMS: Term[] = ['notRateAfter', 'total'];
 
-/** Whether `before` ends with `term`, apart from skippable words. */
-function followsTerm(cursor: Cursor, before: Span, term: Term): boolean {
+/** Whether `before` ends with `term`, apart from skippable words, and not as a part of `exception`. */
+function followsTerm(cursor: Cursor, before: Span, term: Term, exception?: Term): boolean {
   for (let end = before.end; end > before.start; end--) {
-    if (endsWithTerm(cursor, { start: before.start, end }, term)) return true;
+    const span = { start: before.start, end };
+    if (endsWithTerm(cursor, span, term))
+      return !exception || !endsWithTerm(cursor, span, exception);
     if (!cursor.moveTo(end - 1).isAtAny(SKIPPABLE_TERMS) || cursor.isAt('sequence')) break;
   }
   return false;
@@ -74,7 +76,7 @@ function isOtherDuration(cursor: Cursor, before: Span, after: Span): boolean {
   return (
     (endsWithTerm(cursor, lead, 'timePreposition') && !endsWithTerm(cursor, lead, 'completedIn')) ||
     (endsWithTerm(cursor, lead, 'durationPreposition') && isOtherTopic(cursor, lead)) ||
-    followsTerm(cursor, before, 'notLabourBefore') ||
+    followsTerm(cursor, before, 'notLabourBefore', 'day') ||
     (startsWithTerm(cursor, after, 'notLabourAfter') && !startsWithTerm(cursor, after, 'day'))
   );
 }

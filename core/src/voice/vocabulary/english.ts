@@ -142,7 +142,7 @@ export const ENGLISH: Vocabulary = {
       me and, time and a half, double time, half price`,
     notLabourBefore: `warranty, guarantee, guaranteed, dry, drying time, cure, leave, wait, late,
       delayed, break, lunch, timer, battery, off for, no power, no water, minus, less, take off,
-      including, includes, of which, dinner, set to, set for`,
+      including, includes, of which, set to, set for`,
     notLabourAfter: `ago, late, later, early, earlier, before, after, away, left, warranty,
       guarantee, of warranty, notice, break, lunch, for lunch, to dry, drying, to cure, to set,
       between, timer, battery, fire, from now, off, free`,
