@@ -40,7 +40,7 @@ export const summariesMessages = defineMessages({
     archived: 'The summary and its jobs are now in the Archive',
     confirmSent: {
       title: 'Did you send it?',
-      message: 'If you did, the summary and its jobs move to the Archive.',
+      message: 'If you did, this work is archived as sent.',
       confirm: 'Yes, I sent it',
       cancel: 'Not yet',
     },
@@ -120,7 +120,7 @@ export const summariesMessages = defineMessages({
     archived: 'Il riepilogo e i suoi lavori ora sono nell’Archivio',
     confirmSent: {
       title: 'L’hai inviato?',
-      message: 'Se sì, il riepilogo e i suoi lavori passano nell’Archivio.',
+      message: 'Se sì, il lavoro viene archiviato come inviato.',
       confirm: 'Sì, inviato',
       cancel: 'Non ancora',
     },

@@ -69,6 +69,15 @@ describe('sharing a completed job that was never sent', () => {
   });
 });
 
+it('records no second share of a job that a deleted summary has sent', async () => {
+  const { summary } = buildArchivedRecords({ status: 'open', deleted: true });
+  const { getAccount } = await renderApp({
+    records: { ...buildSummaryRecords(2, { status: 'completed' }), summary },
+  });
+  await sharePdf(JOB_MENU);
+  expect(listQueuedIds(getAccount().database)).toEqual([]);
+});
+
 it('opens a reopened summary', async () => {
   await renderApp({ records: buildArchivedRecords() });
   await pressElements(...SUMMARY_MENU, 'Reopen');

@@ -1,6 +1,5 @@
 import type { Job } from '@mastrino/core';
 import type { LocalDatabase } from '../../repositories/LocalDatabase';
-import { listActiveRecords } from '../../stores/selectors';
 import { readDocumentSnapshot, type DocumentSnapshot } from '../documents/documentSnapshot';
 import { readSummaryDetails } from '../summaries/summaryDetails';
 import { saveSummary, type SummaryFields } from '../summaries/summaryLifecycle';
@@ -21,8 +20,9 @@ export async function prepareJobShare(
   job: Job,
 ): Promise<PreparedJobShare> {
   const { id, clientId, month } = job;
+  // A job stays sent when its summary is deleted.
   const sendingSummaries = await Promise.all(
-    listActiveRecords(database.getTables().summary)
+    [...database.getTables().summary.values()]
       .filter((summary) => summary.sentJobIds?.includes(id))
       .map((summary) => readSummaryDetails(database, summary.id)),
   );
