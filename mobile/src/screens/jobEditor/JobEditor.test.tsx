@@ -146,6 +146,7 @@ describe('an existing job', () => {
   it.each([
     ['1', '1:…', '1:'],
     ['50', '50 min', '50 min'],
+    ['1,30', '1:30', '1:30'],
   ])('completes the time %s with the chip "%s"', async (text, chipLabel, expectedText) => {
     await pressElements('Add labour');
     await fillFields({ Time: text });

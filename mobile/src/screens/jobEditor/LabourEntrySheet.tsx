@@ -18,8 +18,12 @@ import type { LineSheetProps } from './useLineList';
 const STEP_MINUTES = 15;
 const PRESET_MINUTES = [15, 30, 60, 120, 240, 480];
 
-/** The ways to continue a whole number that the decimal keypad has no keys for. */
+/** The ways to write a number that the decimal keypad has no keys for. */
 function listCompletions(durationText: string) {
+  if (/^\d+[.,][0-5]\d$/.test(durationText)) {
+    const text = durationText.replace(/[.,]/, ':');
+    return [{ label: text, text }];
+  }
   if (!/^\d+$/.test(durationText)) return [];
   return [
     { label: `${durationText}:…`, text: `${durationText}:` },
