@@ -128,14 +128,38 @@ async function runSimulation(steps: Step[]) {
 
 type Outcome = Awaited<ReturnType<typeof runSimulation>>;
 
-function listStatusTimes(versions: { statusUpdatedAt?: number }[]): number[] {
+type Version = { updatedAt: number; deleted: boolean; statusUpdatedAt?: number };
+
+function listStatusTimes(versions: Version[]): number[] {
   return uniq(versions.flatMap((version) => version.statusUpdatedAt ?? []));
 }
 
-/**
- * Each record ends as its newest saved version, or as the restoration of a job's newest tombstone.
- * Merging a status into a job adds 1 to its `updatedAt`.
- */
+/** New work restores the tombstone itself; a later status restores its version, or a newer one. */
+function listRestorations(tombstone: Version, versions: Version[]): Version[] {
+  const laterStatusVersions = versions.filter(
+    (version) => version.statusUpdatedAt > tombstone.updatedAt,
+  );
+  const sources = versions.filter((version) =>
+    laterStatusVersions.some(({ updatedAt }) => version.updatedAt >= updatedAt),
+  );
+  const updatedAt = tombstone.updatedAt + 1;
+  return [tombstone, ...sources].map((version) => ({ ...version, deleted: false, updatedAt }));
+}
+
+/** The saved versions of a job, and what sync derives from them. Each status merge adds 1. */
+function listJobVersions(versions: Version[]): Version[] {
+  const restorations = versions
+    .filter((version) => version.deleted)
+    .flatMap((tombstone) => listRestorations(tombstone, versions));
+  return range(listStatusTimes(versions).length + 1).flatMap((mergeCount) =>
+    [...versions, ...restorations].map((version) => ({
+      ...version,
+      updatedAt: version.updatedAt + mergeCount,
+    })),
+  );
+}
+
+/** Each record ends with the edited fields of its newest version. */
 function expectNoLostEdit({ newDevice, savedVersions }: Outcome) {
   const finalRecords = newDevice.readRecords();
   const pickEditedFields = (record: object) =>
@@ -147,20 +171,7 @@ function expectNoLostEdit({ newDevice, savedVersions }: Outcome) {
     ]);
   for (const [key, entries] of groupByKey(savedVersions, ([key]) => key)) {
     const versions = entries.map(([, record]) => record);
-    const restorations = versions
-      .filter((version) => version.deleted && key.startsWith('job:'))
-      .flatMap((tombstone) =>
-        [
-          tombstone,
-          ...versions.filter((version) => version.statusUpdatedAt > tombstone.updatedAt),
-        ].map((version) => ({ ...version, deleted: false, updatedAt: tombstone.updatedAt + 1 })),
-      );
-    const candidates = range(listStatusTimes(versions).length + 1).flatMap((mergeCount) =>
-      [...versions, ...restorations].map((version) => ({
-        ...version,
-        updatedAt: version.updatedAt + mergeCount,
-      })),
-    );
+    const candidates = key.startsWith('job:') ? listJobVersions(versions) : versions;
     expect(finalRecords[key].updatedAt).toBeGreaterThanOrEqual(
       maxBy(versions, (version) => version.updatedAt).updatedAt,
     );
