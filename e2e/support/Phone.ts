@@ -90,6 +90,11 @@ export class Phone {
     await this.findElement(text).waitFor({ state: 'hidden' });
   }
 
+  /** A new screen ignores touches briefly. Taps wait for that on their own; gestures do not. */
+  async waitUntilInteractive(text: string): Promise<void> {
+    await this.findElement(text).hover();
+  }
+
   async waitForSheetToClose(): Promise<void> {
     await this.page.getByRole('dialog').first().waitFor({ state: 'detached' });
   }

@@ -179,6 +179,7 @@ it('moves to the next attachment on a swipe', async () => {
   await pickFiles(phone, { 'First.jpg': jpeg, 'Second.jpg': jpeg });
   await phone.tapElements('First.jpg, Not saved yet');
   await phone.page.getByRole('img', { name: 'First.jpg' }).waitFor();
+  await phone.waitUntilInteractive('1 of 2');
   const { mouse } = phone.page;
   await mouse.move(360, 400);
   await mouse.down();
