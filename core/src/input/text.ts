@@ -1,5 +1,8 @@
 import { UNSTORABLE_CHARACTER } from '../records/fields';
 
+/** Excludes a single space, whose replacement would take most of the time to index the jobs. */
+const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
+
 /** Trims typed or pasted text and removes the characters that the server would reject. */
 export function sanitizeText(text: string): string {
   return Array.from(text)
@@ -23,6 +26,6 @@ export function normalizeSearchText(text: string): string {
     .replaceAll("'", '')
     .replaceAll(',', '.')
     .replaceAll('×', 'x')
-    .replace(/\s+/g, ' ')
+    .replace(IRREGULAR_WHITESPACE, ' ')
     .trim();
 }
