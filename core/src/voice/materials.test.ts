@@ -67,6 +67,7 @@ describe.each<[string, SentenceCase[]]>([
       ['un sifone 12 euro', withMaterial('1', 'sifone', 1200)],
       ['a tap at 40', withMaterial('1', 'tap', 4000)],
       ['3x sockets at 4.50 per socket', withMaterial('3', 'sockets', 450)],
+      ["2 bide' a 50 euro al bide'", withMaterial('2', "bide'", 5000)],
       ['1,250 kg di colla', withMaterial('1.25 kg', 'colla')],
       ['1.500 metri di filo', withMaterial('1500 m', 'filo')],
       ['1,000 staples at 2p', withMaterial('1000', 'staples', 2)],

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { normalizeSearchText } from '../../input/text';
+import { foldLetters } from '../../input/text';
 import type { Cursor } from '../Cursor';
 import type { VoiceMaterialLine } from '../types';
 import { acceptPerHour, readExpectedMoney, readMoney, skipLinks } from './amount';
@@ -32,7 +32,7 @@ function readPerUnitBasis(cursor: Cursor, line: VoiceMaterialLine): PriceBasis |
   if (symbol) return symbol === line.unit || isPieceUnit(symbol) ? 'unit' : 'unclear';
 
   const stem = getStem(cursor.token?.key ?? '');
-  const lineWords = normalizeSearchText(line.unit || line.name).split(' ');
+  const lineWords = foldLetters(line.unit || line.name).split(/\s+/);
   if (isAtNoun(cursor) && lineWords.some((word) => getStem(word) === stem)) {
     cursor.index++;
     // "a roll of tape" is the next material.
