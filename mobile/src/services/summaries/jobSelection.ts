@@ -96,8 +96,11 @@ export function listOmittedJobs(
   tables: Pick<Tables, 'job' | 'summary'>,
 ): LocalJob[] {
   const includedJobIds = new Set(summary.jobIds);
-  const conflicts = findBillingConflicts(tables, summary.clientId, summary.id);
-  return listClientJobsInRange(tables.job, summary.clientId, summary).filter(
-    (job) => !includedJobIds.has(job.id) && !conflicts.has(job.id),
+  const excludedJobs = listClientJobsInRange(tables.job, summary.clientId, summary).filter(
+    (job) => !includedJobIds.has(job.id),
   );
+  // Finding the conflicts visits every sent job of the account.
+  if (excludedJobs.length === 0) return [];
+  const conflicts = findBillingConflicts(tables, summary.clientId, summary.id);
+  return excludedJobs.filter((job) => !conflicts.has(job.id));
 }
