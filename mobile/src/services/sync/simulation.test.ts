@@ -179,10 +179,12 @@ function expectNoLostEdit({ newDevice, savedVersions }: Outcome) {
   }
 }
 
-/** A job that no device deleted ends with the status that was set last. */
+/** Each job ends with a status that was saved: the last one, unless a device deleted the job. */
 function expectNoLostStatus({ newDevice, savedVersions }: Outcome) {
   for (const job of newDevice.database.getTables().job.values()) {
     const versions = savedVersions.flatMap(([, record]) => (record.id === job.id ? record : []));
+    const savedStatuses = versions.map(({ status, statusUpdatedAt }) => [status, statusUpdatedAt]);
+    expect(savedStatuses).toContainEqual([job.status, job.statusUpdatedAt]);
     if (versions.some((version) => version.deleted)) continue;
     expect(job.statusUpdatedAt ?? 0).toBe(Math.max(0, ...listStatusTimes(versions)));
   }
